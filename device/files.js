@@ -1,0 +1,76 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
+
+/** File access by URI. A directory URI ends with a slash. */
+export const files = {
+  documentDirectory: Paths.document.uri,
+  cacheDirectory: Paths.cache.uri,
+
+  async getFreeSpace() {
+    return Paths.availableDiskSpace;
+  },
+
+  async createDirectory(uri) {
+    new Directory(uri).create({ idempotent: true, intermediates: true });
+  },
+
+  async deleteDirectory(uri) {
+    const directory = new Directory(uri);
+    if (directory.exists) directory.delete();
+  },
+
+  /** Resolves to file names. Directory#list would block while it creates a native object per file. */
+  listDirectory(uri) {
+    return readDirectoryAsync(uri);
+  },
+
+  /** Resolves to the size in bytes, or to null if the file does not exist. */
+  async getFileSize(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+
+  async readBytes(uri) {
+    return new File(uri).bytes();
+  },
+
+  async writeBytes(uri, bytes) {
+    new File(uri).write(bytes);
+  },
+
+  async copyFile(sourceUri, destinationUri) {
+    await new File(sourceUri).copy(new File(destinationUri));
+  },
+
+  async moveFile(sourceUri, destinationUri) {
+    await new File(sourceUri).move(new File(destinationUri));
+  },
+
+  async deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  /** Opens `uri` for random access. A read past the end returns fewer bytes. */
+  async openReader(uri) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    return {
+      async readBytes(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: async () => handle.close(),
+    };
+  },
+
+  /** Creates `uri` and opens it for sequential writes. iOS cannot open a file that does not exist. */
+  async openWriter(uri) {
+    const file = new File(uri);
+    file.create();
+    const handle = file.open(FileMode.WriteOnly);
+    return {
+      writeBytes: async (bytes) => handle.writeBytes(bytes),
+      close: async () => handle.close(),
+    };
+  },
+};
