@@ -1,0 +1,107 @@
+// The package's main entry adds a worker script and import.meta. This one needs only web streams,
+// which Expo provides.
+import {
+  Reader,
+  Uint8ArrayReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+} from '@zip.js/zip.js/lib/zip-no-worker.js';
+import { toAppError } from '../../catalog/errors';
+import { createCheckpoint } from '../progress';
+import { checkEntryCount, MAX_ENTRY_BYTES } from './format';
+
+// Hermes has neither. Disabling them makes every platform run the same code.
+const CODEC_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
+
+const WRITER_OPTIONS = {
+  ...CODEC_OPTIONS,
+  // JPEG files do not compress.
+  level: 0,
+  // Without data descriptors zip.js buffers each entry in a Blob, which React Native cannot build
+  // from bytes. Streaming unzip tools find the end of an uncompressed entry by the signature.
+  dataDescriptor: true,
+  dataDescriptorSignature: true,
+  extendedTimestamp: false,
+};
+
+class FileRangeReader extends Reader {
+  constructor(fileReader, size) {
+    super();
+    this.fileReader = fileReader;
+    this.size = size;
+  }
+
+  readUint8Array(offset, length) {
+    // The range comes from the archive's own headers, which may be corrupt.
+    if (offset < 0 || offset > this.size || length > MAX_ENTRY_BYTES) {
+      throw new RangeError(`Invalid read: offset=${offset}, length=${length}, size=${this.size}`);
+    }
+    return length === 0 ? new Uint8Array() : this.fileReader.readBytes(offset, length);
+  }
+}
+
+/** Returns a zip.js progress callback that yields to the event loop while a large entry streams. */
+function createEntryCheckpoint(options) {
+  const passCheckpoint = createCheckpoint(options);
+  return (byteCount, totalByteCount) => passCheckpoint(byteCount / totalByteCount);
+}
+
+async function readEntry(entry, options) {
+  // zip.js stops inflating at the declared size, unless that size is 0.
+  if (entry.uncompressedSize === 0) return new Uint8Array();
+  try {
+    return await entry.getData(new Uint8ArrayWriter(), {
+      onprogress: createEntryCheckpoint(options),
+    });
+  } catch (error) {
+    throw toAppError(error, entry.encrypted ? 'archiveEncrypted' : 'archiveDamaged');
+  }
+}
+
+/**
+ * Lists the files in the zip archive of `size` bytes that `fileReader` (see files.openReader) reads.
+ * Returns a Map from entry name to `{ size, readBytes(options) }`. readBytes verifies the CRC.
+ */
+export async function readZipEntries(fileReader, size, options) {
+  const zipReader = new ZipReader(new FileRangeReader(fileReader, size), {
+    ...CODEC_OPTIONS,
+    checkSignature: true,
+  });
+  const passCheckpoint = createCheckpoint(options);
+  const entriesByName = new Map();
+  // zip.js reports the entry count only to this callback, and ignores what the callback throws.
+  let progress;
+  const onprogress = (readCount, totalCount) => {
+    progress = { readCount, totalCount };
+  };
+  try {
+    for await (const entry of zipReader.getEntriesGenerator({ onprogress })) {
+      checkEntryCount(progress.totalCount);
+      await passCheckpoint(progress.readCount / progress.totalCount);
+      // Windows PowerShell writes backslashes.
+      entriesByName.set(entry.filename.replaceAll('\\', '/'), {
+        size: entry.uncompressedSize,
+        readBytes: (readOptions) => readEntry(entry, readOptions),
+      });
+    }
+  } catch (error) {
+    throw toAppError(error, 'archiveDamaged');
+  }
+  return entriesByName;
+}
+
+/** Returns a zip writer that awaits `writeBytes(bytes)`. Calls of `addEntry` must not overlap. */
+export function createZipWriter(writeBytes) {
+  const zipWriter = new ZipWriter(
+    new WritableStream({ write: (bytes) => writeBytes(bytes) }),
+    WRITER_OPTIONS,
+  );
+  return {
+    addEntry: (name, bytes, options) =>
+      zipWriter.add(name, new Uint8ArrayReader(bytes), {
+        onprogress: createEntryCheckpoint(options),
+      }),
+    close: () => zipWriter.close(),
+  };
+}

@@ -1,0 +1,35 @@
+import { createNumberAllocator } from '../catalog/numbering';
+import { forEachInSlices, scaleProgress } from './progress';
+import { createNote } from './report';
+
+/**
+ * Gives the `puzzle` of each of `drafts` a unique catalog number, in place. The numbers of
+ * `fixedPuzzles` are taken. Returns a note for each draft whose requested number was not free.
+ */
+export async function assignNumbers(drafts, fixedPuzzles, options) {
+  const usedNumbers = new Set(fixedPuzzles.map((puzzle) => puzzle.catalogNumber));
+
+  // A stored puzzle that keeps its number has priority over every other row that requests it.
+  const requestingDrafts = [];
+  await forEachInSlices(drafts, scaleProgress(options, 0, 0.3), (draft) => {
+    const { catalogNumber } = draft.puzzle;
+    if (catalogNumber === draft.storedPuzzle?.catalogNumber) usedNumbers.add(catalogNumber);
+    else requestingDrafts.push(draft);
+  });
+
+  const unnumberedDrafts = [];
+  await forEachInSlices(requestingDrafts, scaleProgress(options, 0.3, 0.6), (draft) => {
+    const { catalogNumber } = draft.puzzle;
+    if (catalogNumber === null || usedNumbers.has(catalogNumber)) unnumberedDrafts.push(draft);
+    else usedNumbers.add(catalogNumber);
+  });
+
+  const allocateNumber = createNumberAllocator(usedNumbers);
+  const notes = [];
+  await forEachInSlices(unnumberedDrafts, scaleProgress(options, 0.6, 1), ({ row, puzzle }) => {
+    const values = { requestedNumber: puzzle.catalogNumber, assignedNumber: allocateNumber() };
+    puzzle.catalogNumber = values.assignedNumber;
+    if (values.requestedNumber !== null) notes.push(createNote(row, 'numberTaken', values));
+  });
+  return notes;
+}

@@ -1,0 +1,15 @@
+export const SIGNATURE_LENGTH = 12;
+
+const SIGNATURES = {
+  zip: /^PK(?:\x03\x04|\x05\x06)/,
+  xls: /^\xd0\xcf\x11\xe0/,
+  // JPEG, PNG, GIF, WebP, and HEIC or AVIF.
+  image: /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|\0.{3}ftyp)/s,
+  pdf: /^%PDF-/,
+};
+
+/** Returns "zip", "xls", "image" or "pdf" if `bytes` start with that signature, or else undefined. */
+export function getBinaryFileType(bytes) {
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  return Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(signature));
+}

@@ -1,0 +1,32 @@
+import { parseCell } from './parse-cells';
+import { findHeaderTerms } from './vocabulary';
+
+/** A column's target is one of CSV_FIELDS, ADD_TO_NOTES, or null to ignore the column. */
+export const ADD_TO_NOTES = 'addToNotes';
+
+function doSamplesFit({ header, samples }, field, today) {
+  const invalidSamples = samples.filter((text) => parseCell(field, text, { header, today }).error);
+  return invalidSamples.length <= samples.length / 2;
+}
+
+/** Returns the default target of each of `table.columns`. No field is the target of two columns. */
+export function matchColumns({ columns }, today) {
+  const candidates = columns.flatMap((column, index) =>
+    findHeaderTerms(column.header)
+      .filter(({ field, isAmbiguous }) => !isAmbiguous || doSamplesFit(column, field, today))
+      .map(({ field, rank }) => ({ field, rank, index })),
+  );
+  const columnTargets = columns.map(() => null);
+  for (const { field, index } of candidates.sort((a, b) => a.rank - b.rank)) {
+    if (!columnTargets.includes(field)) columnTargets[index] ??= field;
+  }
+  return columnTargets;
+}
+
+/** Returns `columnTargets` with `target` at `columnIndex`. A column that had that field loses it. */
+export function setColumnTarget(columnTargets, columnIndex, target) {
+  return columnTargets.map((currentTarget, index) => {
+    if (index === columnIndex) return target;
+    return currentTarget === target && target !== ADD_TO_NOTES ? null : currentTarget;
+  });
+}

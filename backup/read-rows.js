@@ -1,0 +1,92 @@
+import { normalizeText } from '../catalog/text';
+import { getCellText, isCellFilled } from './csv-format';
+import { ADD_TO_NOTES } from './match-columns';
+import { parseCell } from './parse-cells';
+import { forEachInSlices } from './progress';
+import { appendNoteLines, findDateSequenceError, findNotesOverflow } from './row-rules';
+
+// Most columns repeat a few values. The limit bounds the cache of a column that does not.
+const MAX_CACHED_CELLS = 5000;
+
+function createColumnParser(field, context) {
+  if (field === ADD_TO_NOTES) return (text) => ({ isAddedToNotes: text !== '' });
+  const resultsByText = new Map();
+  return function parseColumnCell(text) {
+    let result = resultsByText.get(text);
+    if (!result) {
+      result = parseCell(field, text, context);
+      if (resultsByText.size < MAX_CACHED_CELLS) resultsByText.set(text, result);
+    }
+    return result;
+  };
+}
+
+function formatNoteLine({ header, index }, cells) {
+  const text = getCellText(cells[index]);
+  const label = header.replace(/ ?:$/, '');
+  return normalizeText(label === '' ? text : `${label}: ${text}`, { isMultiline: true });
+}
+
+function findStructureError(cells, headerCells) {
+  // Delimiters at the end of the header line do not count as columns for a row that is longer.
+  if (
+    cells.length > headerCells.length &&
+    cells.findLastIndex(isCellFilled) > headerCells.findLastIndex(isCellFilled)
+  ) {
+    return { code: 'extraCells' };
+  }
+  const isHeader =
+    headerCells.length > 1 && headerCells.every((cell, index) => cell === (cells[index] ?? ''));
+  return isHeader ? { code: 'repeatedHeader' } : null;
+}
+
+function readRow(number, cells, columns, headerCells) {
+  const fields = {};
+  const noteLines = [];
+  const errors = [];
+  for (const column of columns) {
+    const text = getCellText(cells[column.index]);
+    const { value, error, isAddedToNotes } = column.parseText(text);
+    if (error) errors.push({ ...error, field: column.field, value: text });
+    if (error || isAddedToNotes) noteLines.push(formatNoteLine(column, cells));
+    if (value !== undefined) fields[column.field] = value;
+  }
+  const dateError = findDateSequenceError(fields);
+  if (dateError) {
+    errors.push(dateError);
+    const completedColumn = columns.find((column) => column.field === 'completedAt');
+    noteLines.push(formatNoteLine(completedColumn, cells));
+    delete fields.completedAt;
+  }
+
+  const row = { number, fields, noteLines, errors, isImportable: false };
+  const structureError = findStructureError(cells, headerCells);
+  if (structureError) return { ...row, errors: [structureError] };
+  if (errors.some(({ field }) => field === 'title' || field === 'notes')) return row;
+  const overflowError =
+    noteLines.length > 0 && findNotesOverflow(appendNoteLines(fields.notes, noteLines));
+  if (overflowError) errors.push(overflowError);
+  else row.isImportable = true;
+  return row;
+}
+
+/**
+ * Parses and validates each filled row of `table`. `context` is `{ dateOrder, today }`. A row has:
+ * - `number`: 1 for the first row below the header.
+ * - `fields`: the valid values. An empty cell is null; a missing column or a bad value is absent.
+ * - `noteLines`: the text to append to the notes, which includes every bad value.
+ * - `errors`: one `{ code, values, field, value }` per broken rule.
+ * - `isImportable`: whether the row is valid once its bad values are in the notes.
+ */
+export async function readRows(table, columnTargets, context, options) {
+  const columns = table.columns.flatMap(({ index, header }, targetIndex) => {
+    const field = columnTargets[targetIndex];
+    if (field === null) return [];
+    return { index, header, field, parseText: createColumnParser(field, { ...context, header }) };
+  });
+  const rows = [];
+  await forEachInSlices(table.rows, options, (cells, index) => {
+    if (cells.some(isCellFilled)) rows.push(readRow(index + 1, cells, columns, table.headerCells));
+  });
+  return rows;
+}

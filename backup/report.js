@@ -1,0 +1,15 @@
+// locales/import-messages.js turns these entries into sentences.
+
+/** Returns the report entry of a `row` that is not imported. `title` is null if it is invalid. */
+export function createRejection(row, errors) {
+  return { row: row.number, id: row.fields.id ?? null, title: row.fields.title ?? null, errors };
+}
+
+/** Returns the report entry of a `row` that is imported with a change. */
+export function createNote(row, code, values = {}) {
+  return { row: row.number, title: row.fields.title, code, values };
+}
+
+export function sortByRow(entries) {
+  return entries.sort((a, b) => a.row - b.row);
+}
