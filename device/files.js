@@ -34,8 +34,14 @@ export const files = {
     return new File(uri).bytes();
   },
 
+  /** Creates `uri`. On Android, File#write ignores a partial write to a full disk; a handle throws. */
   async writeBytes(uri, bytes) {
-    new File(uri).write(bytes);
+    const writer = await files.openWriter(uri);
+    try {
+      await writer.writeBytes(bytes);
+    } finally {
+      await writer.close();
+    }
   },
 
   async copyFile(sourceUri, destinationUri) {

@@ -26,7 +26,7 @@ export function createNodeFiles() {
     listDirectory: async (uri) => fs.readdirSync(uri),
     getFileSize: async (uri) => fs.statSync(uri, { throwIfNoEntry: false })?.size ?? null,
     readBytes: async (uri) => new Uint8Array(fs.readFileSync(uri)),
-    writeBytes: async (uri, bytes) => fs.writeFileSync(uri, bytes),
+    writeBytes: async (uri, bytes) => fs.writeFileSync(uri, bytes, { flag: 'wx' }),
     copyFile: async (sourceUri, destinationUri) => copyFile(sourceUri, destinationUri),
     async moveFile(sourceUri, destinationUri) {
       copyFile(sourceUri, destinationUri);
