@@ -91,7 +91,7 @@ module.exports = defineConfig([
         ...missingHermesSyntax,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Use a color token from global/theme.js.',
+          message: 'Use a color token from global/colors.js.',
         },
       ],
     },
