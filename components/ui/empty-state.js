@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CARD_GAP, GUTTER } from '../../global/theme';
+import Text from './text';
+
+/** A centered illustration, title and message. The children are the actions. */
+export default function EmptyState({ illustration, title, message, children }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+      {illustration}
+      <Text role="heading" size={24} weight="semibold" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="muted" style={styles.message}>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2 * GUTTER,
+    paddingVertical: GUTTER,
+  },
+  title: { marginTop: 16, textAlign: 'center' },
+  message: { marginTop: 8, maxWidth: 340, textAlign: 'center' },
+  actions: { gap: CARD_GAP, width: '100%', maxWidth: 340, marginTop: 20 },
+});

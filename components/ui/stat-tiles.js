@@ -1,0 +1,63 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Card from './card';
+import Text from './text';
+
+// A longer value, such as a 30-character box number, is set in a smaller size.
+const MAX_LARGE_VALUE_LENGTH = 7;
+const LABEL_SIZE = 12;
+// Average glyph widths of Poppins, as a share of the font size.
+const VALUE_GLYPH_WIDTH = 0.6;
+const LABEL_GLYPH_WIDTH = 0.55;
+const HORIZONTAL_PADDING = 2;
+const MAX_MIN_WIDTH = 280;
+
+/** Tiles are equally wide. One whose text needs more grows, and the row wraps rather than a word. */
+function StatTile({ label, value }) {
+  const { fontScale } = useWindowDimensions();
+  const valueSize = value.length > MAX_LARGE_VALUE_LENGTH ? 16 : 20;
+  const textWidth = Math.max(
+    value.length * valueSize * VALUE_GLYPH_WIDTH,
+    (label.length + 1) * LABEL_SIZE * LABEL_GLYPH_WIDTH,
+  );
+  const minWidth = Math.min(textWidth * fontScale + 2 * HORIZONTAL_PADDING, MAX_MIN_WIDTH);
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, { minWidth }]}
+    >
+      <Text size={valueSize} weight="semibold" color="accent" style={styles.value}>
+        {value}
+      </Text>
+      <Text size={LABEL_SIZE} color="muted" style={styles.label}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+/** A row of figures. `stats` is `[{ label, value }]`, with each value already formatted. */
+export default function StatTiles({ stats }) {
+  return (
+    <View style={styles.row}>
+      {stats.map((stat) => (
+        <StatTile key={stat.label} {...stat} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 76,
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingVertical: 12,
+  },
+  value: { lineHeight: 28, textAlign: 'center' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { toAppError } from '../../catalog/errors';
+
+const IDLE_STATE = { isRunning: false, progress: 0, error: null };
+
+/**
+ * Tracks one cancelable task at a time. `run(work)` calls `work({ signal, onProgress })`, ignores a
+ * second call while one is running, and stores a failure as `error`. Unmounting cancels the task.
+ */
+export function useTask(defaultErrorCode = 'unexpected') {
+  const [state, setState] = useState(IDLE_STATE);
+  const controllerRef = useRef(null);
+
+  const cancel = useCallback(() => controllerRef.current?.abort(), []);
+  useEffect(() => cancel, [cancel]);
+
+  const run = useCallback(
+    async (work) => {
+      if (controllerRef.current) return;
+      controllerRef.current = new AbortController();
+      const onProgress = (progress) => setState({ isRunning: true, progress, error: null });
+      onProgress(0);
+      try {
+        await work({ signal: controllerRef.current.signal, onProgress });
+        setState(IDLE_STATE);
+      } catch (cause) {
+        const error = toAppError(cause, defaultErrorCode);
+        setState({ ...IDLE_STATE, error: error.code === 'canceled' ? null : error });
+      } finally {
+        controllerRef.current = null;
+      }
+    },
+    [defaultErrorCode],
+  );
+
+  const clearError = () => setState((current) => ({ ...current, error: null }));
+
+  return { ...state, run, cancel, clearError };
+}
