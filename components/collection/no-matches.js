@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { NO_FILTERS } from '../../catalog/filters';
+import { searchEntries } from '../../catalog/search';
+import { resetBrowsing, updateFilters, useBrowsingStore } from '../../global/browsing';
+import { useEntries } from '../../global/collection';
+import { useTranslator } from '../../global/language';
+import Button from '../ui/button';
+import EmptyState from '../ui/empty-state';
+import IconBadge from '../ui/icon-badge';
+
+export default function NoMatches() {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const entries = useEntries();
+  const title = useBrowsingStore((state) => state.query.trim());
+  const hasFilters = useBrowsingStore((state) => Object.values(state.filters).some(Boolean));
+  // A forgotten filter must not make a collector in a shop believe that they do not own a puzzle.
+  const hiddenCount = hasFilters && title !== '' ? searchEntries(entries, title).length : 0;
+  const canAddTitle = hiddenCount === 0 && title !== '' && !title.startsWith('#');
+
+  return (
+    <EmptyState
+      illustration={<IconBadge icon="magnify" />}
+      title={t('collection.noMatches.title')}
+      message={
+        hiddenCount > 0
+          ? t('collection.noMatches.hidden', { count: hiddenCount })
+          : t('collection.noMatches.message')
+      }
+    >
+      {hiddenCount > 0 && (
+        <Button
+          label={t('collection.noMatches.searchAll')}
+          onPress={() => updateFilters(NO_FILTERS)}
+        />
+      )}
+      {canAddTitle && (
+        <Button
+          icon="plus"
+          label={t('collection.noMatches.add', { title })}
+          onPress={() => navigation.navigate('Editor', { prefill: { title } })}
+        />
+      )}
+      <Button variant="outline" label={t('actions.clear')} onPress={() => resetBrowsing()} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslator } from '../../global/language';
+import { getServices } from '../../global/services';
+import { showErrorToast } from '../../global/toasts';
+import Button from '../ui/button';
+import Notice from '../ui/notice';
+
+function openSystemSettings() {
+  getServices().device.system.openSettings().catch(showErrorToast);
+}
+
+export default function ImageError({ error }) {
+  const { t, formatError } = useTranslator();
+  if (error.code !== 'permissionDenied') {
+    return <Notice tone="error" title={t('image.loadFailed')} message={formatError(error)} />;
+  }
+  const { source } = error.values;
+  return (
+    <Notice
+      tone="warning"
+      title={t(`editor.permission.${source}.title`)}
+      message={t(`editor.permission.${source}.message`)}
+    >
+      <Button
+        variant="outline"
+        label={t('editor.permission.openSettings')}
+        onPress={openSystemSettings}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+import { toPuzzleFields, toPuzzlePatch } from '../../catalog/form';
+import { getToday } from '../../global/clock';
+import { getPuzzle } from '../../global/collection';
+import { useTranslator } from '../../global/language';
+import { openOverlay } from '../../global/overlay';
+import { addPuzzle, editPuzzles } from '../../global/puzzle-edits';
+import ConfirmDialog from '../ui/confirm-dialog';
+import { useTask } from '../ui/use-task';
+
+/** Returns `save(onSaved)`, which validates and stores the form, and the `error` of a failed save. */
+export function useSave({ form, savedValues, editedId }) {
+  const { t } = useTranslator();
+  const task = useTask('saveFailed');
+  // The form stays on screen during the closing animation, where a second tap must not save again.
+  const isSavedRef = useRef(false);
+  const { values } = form;
+
+  async function storePuzzle() {
+    if (!editedId) return addPuzzle(toPuzzleFields(values, getToday()));
+    await editPuzzles([editedId], () => toPuzzlePatch(values, savedValues, getToday()));
+    return getPuzzle(editedId);
+  }
+
+  function save(onSaved, { mayDropImage = false } = {}) {
+    return task.run(async () => {
+      if (isSavedRef.current || !(await form.validateForSave())) return;
+      // An address that was typed but not fetched replaces the image that the form still shows.
+      const dropsImage =
+        values.imageFile !== null && toPuzzleFields(values, getToday()).imageFile === null;
+      if (dropsImage && !mayDropImage) {
+        openOverlay(
+          <ConfirmDialog
+            title={t('editor.replaceImage.title')}
+            message={t('editor.replaceImage.message')}
+            confirmLabel={t('editor.replaceImage.confirm')}
+            cancelLabel={t('editor.keepEditing')}
+            onConfirm={() => save(onSaved, { mayDropImage: true })}
+          />,
+        );
+        return;
+      }
+      const puzzle = await storePuzzle();
+      isSavedRef.current = true;
+      onSaved(puzzle);
+    });
+  }
+
+  return { save, error: task.error };
+}
