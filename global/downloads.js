@@ -27,10 +27,13 @@ export async function downloadPuzzleImage(puzzle, options) {
   }
 }
 
-async function runPendingDownloads(signal) {
-  const ids = getPuzzles()
-    .filter(isDownloadPending)
-    .map((puzzle) => puzzle.id);
+async function runPendingDownloads(requestedIds, signal) {
+  const pendingIds = new Set(
+    getPuzzles()
+      .filter(isDownloadPending)
+      .map((puzzle) => puzzle.id),
+  );
+  const ids = requestedIds.filter((id) => pendingIds.has(id));
 
   async function downloadIfPending(id) {
     const puzzle = getPuzzle(id);
@@ -52,10 +55,13 @@ export async function stopDownloads() {
   await activeRun?.completion;
 }
 
-/** Downloads every pending image, replacing any earlier run. Resolves to the number of failures. */
-export function startDownloads() {
+/**
+ * Downloads the pending images of the puzzles in `ids`, replacing any earlier run.
+ * Resolves to the number of failures.
+ */
+export function startDownloads(ids) {
   const controller = new AbortController();
-  const completion = stopDownloads().then(() => runPendingDownloads(controller.signal));
+  const completion = stopDownloads().then(() => runPendingDownloads(ids, controller.signal));
   activeRun = { controller, completion };
   return completion;
 }
