@@ -17,19 +17,39 @@ export async function assignNumbers(drafts, fixedPuzzles, options) {
     else requestingDrafts.push(draft);
   });
 
+  function claimNumber(catalogNumber) {
+    if (catalogNumber === null || usedNumbers.has(catalogNumber)) return false;
+    usedNumbers.add(catalogNumber);
+    return true;
+  }
+
   const unnumberedDrafts = [];
   await forEachInSlices(requestingDrafts, scaleProgress(options, 0.3, 0.6), (draft) => {
-    const { catalogNumber } = draft.puzzle;
-    if (catalogNumber === null || usedNumbers.has(catalogNumber)) unnumberedDrafts.push(draft);
-    else usedNumbers.add(catalogNumber);
+    if (!claimNumber(draft.puzzle.catalogNumber)) unnumberedDrafts.push(draft);
   });
+
+  // Otherwise each import of the same file would renumber the same puzzles again.
+  const revertedDrafts = new Set(
+    unnumberedDrafts.filter(
+      ({ puzzle, storedPuzzle }) =>
+        storedPuzzle &&
+        puzzle.updatedAt <= storedPuzzle.updatedAt &&
+        claimNumber(storedPuzzle.catalogNumber),
+    ),
+  );
 
   const allocateNumber = createNumberAllocator(usedNumbers);
   const notes = [];
-  await forEachInSlices(unnumberedDrafts, scaleProgress(options, 0.6, 1), ({ row, puzzle }) => {
-    const values = { requestedNumber: puzzle.catalogNumber, assignedNumber: allocateNumber() };
-    puzzle.catalogNumber = values.assignedNumber;
-    if (values.requestedNumber !== null) notes.push(createNote(row, 'numberTaken', values));
+  await forEachInSlices(unnumberedDrafts, scaleProgress(options, 0.6, 1), (draft) => {
+    const { row, puzzle, storedPuzzle } = draft;
+    const requestedNumber = puzzle.catalogNumber;
+    const assignedNumber = revertedDrafts.has(draft)
+      ? storedPuzzle.catalogNumber
+      : allocateNumber();
+    puzzle.catalogNumber = assignedNumber;
+    if (requestedNumber !== null) {
+      notes.push(createNote(row, 'numberTaken', { requestedNumber, assignedNumber }));
+    }
   });
   return notes;
 }

@@ -6,9 +6,11 @@ const SIGNATURES = {
   // JPEG, PNG, GIF, WebP, and HEIC or AVIF.
   image: /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|\0.{3}ftyp)/s,
   pdf: /^%PDF-/,
+  // Without a byte order mark, ASCII text in UTF-16 would pass as valid UTF-8.
+  utf16: /^\0?(?:[^\0]\0){3}/,
 };
 
-/** Returns "zip", "xls", "image" or "pdf" if `bytes` start with that signature, or else undefined. */
+/** Returns the key of the SIGNATURES entry that `bytes` start with, or undefined. */
 export function getBinaryFileType(bytes) {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   return Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(signature));

@@ -1,12 +1,13 @@
 import { parseCell } from './parse-cells';
-import { findHeaderTerms } from './vocabulary';
+import { findHeaderTerms, isPlaceholder } from './vocabulary';
 
 /** A column's target is one of CSV_FIELDS, ADD_TO_NOTES, or null to ignore the column. */
 export const ADD_TO_NOTES = 'addToNotes';
 
 function doSamplesFit({ header, samples }, field, today) {
-  const invalidSamples = samples.filter((text) => parseCell(field, text, { header, today }).error);
-  return invalidSamples.length <= samples.length / 2;
+  const values = samples.filter((text) => !isPlaceholder(text));
+  const invalidValues = values.filter((text) => parseCell(field, text, { header, today }).error);
+  return invalidValues.length <= values.length / 2;
 }
 
 /** Returns the default target of each of `table.columns`. No field is the target of two columns. */

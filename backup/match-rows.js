@@ -6,11 +6,17 @@ import { forEachInSlices, scaleProgress } from './progress';
 
 const IDENTITY_FIELDS = ['title', 'series', 'manufacturer', 'pieceCount', 'year', 'boxNumber'];
 
-// Strictest first, so that each of several copies of a puzzle is paired with its own row.
-const KEY_FIELD_LISTS = [
-  [...IDENTITY_FIELDS, 'catalogNumber'],
-  CONTENT_FIELDS.filter((field) => field !== 'catalogNumber'),
-  IDENTITY_FIELDS,
+const VALUE_FIELDS = CONTENT_FIELDS.filter((field) => field !== 'catalogNumber');
+
+// Strictest first, so that each of several copies of a puzzle is paired with its own row. A pass
+// compares those of its `fields` that the file has, and is skipped without its `requiredFields`.
+const MATCH_PASSES = [
+  { fields: VALUE_FIELDS, requiredFields: ['catalogNumber', 'updatedAt'] },
+  { fields: VALUE_FIELDS, requiredFields: ['catalogNumber'] },
+  { fields: VALUE_FIELDS, requiredFields: ['updatedAt'] },
+  { fields: IDENTITY_FIELDS, requiredFields: ['catalogNumber'] },
+  { fields: VALUE_FIELDS, requiredFields: [] },
+  { fields: IDENTITY_FIELDS, requiredFields: [] },
 ];
 
 async function matchByKey(matches, unmatchedPuzzles, keyFields, options) {
@@ -55,10 +61,17 @@ export async function matchRows({ rows, isAccepted, storedPuzzles, columnTargets
     unmatchedPuzzles.delete(id);
   });
 
-  for (const [index, fields] of KEY_FIELD_LISTS.entries()) {
-    if (fields.includes('catalogNumber') && !columnTargets.includes('catalogNumber')) continue;
-    const keyFields = fields.filter((field) => columnTargets.includes(field));
-    const passOptions = scaleProgress(options, (index + 1) / 4, (index + 2) / 4);
+  const hasNoteLines = matches.some(({ row }) => row.noteLines.length > 0);
+  const isInFile = (field) => columnTargets.includes(field) || (field === 'notes' && hasNoteLines);
+  const passes = MATCH_PASSES.filter(({ requiredFields }) => requiredFields.every(isInFile));
+  const keyOptions = scaleProgress(options, 0.25, 1);
+  for (const [index, { fields, requiredFields }] of passes.entries()) {
+    const keyFields = fields.filter(isInFile).concat(requiredFields);
+    const passOptions = scaleProgress(
+      keyOptions,
+      index / passes.length,
+      (index + 1) / passes.length,
+    );
     await matchByKey(matches, unmatchedPuzzles, keyFields, passOptions);
   }
   return matches;

@@ -19,7 +19,7 @@ async function createLocalCopy(files, document, uri) {
 
 /**
  * Reads `document` (see device.pickDocument) as a CSV file or as a full backup, by its content.
- * Returns `{ table, archive, close() }`. `archive` is `{ images, settings }`, or null for a CSV file.
+ * Returns `{ table, archive, close() }`. `archive` (see readArchive) is null for a CSV file.
  * `close` releases the temporary copy and never rejects. A failure leaves no file behind.
  */
 export async function openDocument(document, device, options = {}) {
@@ -43,7 +43,7 @@ export async function openDocument(document, device, options = {}) {
     fileReader = await files.openReader(uri);
 
     if (getBinaryFileType(await fileReader.readBytes(0, SIGNATURE_LENGTH)) === 'zip') {
-      const { table, ...archive } = await readArchive(fileReader, size, options);
+      const { table, ...archive } = await readArchive({ fileReader, size }, options);
       return { table, archive, close };
     }
     checkCsvSize(size);

@@ -7,6 +7,7 @@ import { appendNoteLines, findDateSequenceError, findNotesOverflow } from './row
 
 // Most columns repeat a few values. The limit bounds the cache of a column that does not.
 const MAX_CACHED_CELLS = 5000;
+const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|summe|gesamt|gesamtsumme|somme|suma) ?:?$/i;
 
 function createColumnParser(field, context) {
   if (field === ADD_TO_NOTES) return (text) => ({ isAddedToNotes: text !== '' });
@@ -27,7 +28,13 @@ function formatNoteLine({ header, index }, cells) {
   return normalizeText(label === '' ? text : `${label}: ${text}`, { isMultiline: true });
 }
 
-function findStructureError(cells, headerCells) {
+/** A puzzle named "Total" differs from a row of sums by having an id or one more text or status. */
+function isTotalRow({ id, title, series, manufacturer, boxNumber, status, notes }) {
+  return !(id || series || manufacturer || boxNumber || status || notes) && TOTAL_LABEL.test(title);
+}
+
+function findStructureError(cells, headerCells, fields) {
+  if (isTotalRow(fields)) return { code: 'totalRow' };
   // Delimiters at the end of the header line do not count as columns for a row that is longer.
   if (
     cells.length > headerCells.length &&
@@ -60,7 +67,7 @@ function readRow(number, cells, columns, headerCells) {
   }
 
   const row = { number, fields, noteLines, errors, isImportable: false };
-  const structureError = findStructureError(cells, headerCells);
+  const structureError = findStructureError(cells, headerCells, fields);
   if (structureError) return { ...row, errors: [structureError] };
   if (errors.some(({ field }) => field === 'title' || field === 'notes')) return row;
   const overflowError =

@@ -19,6 +19,7 @@ const ERROR_CODES_BY_FILE_TYPE = {
   xls: 'importWorkbook',
   image: 'importImage',
   pdf: 'importPdf',
+  utf16: 'importNotUtf8',
 };
 
 function decodeText(bytes) {

@@ -63,7 +63,7 @@ const STATUS_SYNONYMS = {
 function toTermKey(text) {
   if (text.length > MAX_TERM_LENGTH) return text;
   const foldedText = foldText(text).trim();
-  const key = foldedText.replace(/(.)[([].*$/s, '$1').replace(/[^\p{L}\p{N}]|º/gu, '');
+  const key = foldedText.replace(/(.)[([].*[)\]]\W*$/s, '$1').replace(/[^\p{L}\p{N}]|º/gu, '');
   // A symbol such as "#" or "✓" is its own key.
   return key || foldedText;
 }

@@ -9,6 +9,16 @@ import { getServices } from './services';
 
 // `options` is `{ signal, onProgress(fraction) }`. An aborted call throws the AppError `canceled`.
 
+// A cell can be as long as the whole file, which a text view could not lay out.
+const MAX_DISPLAY_LENGTH = 200;
+
+function summarizeColumn({ header, samples }) {
+  return {
+    header: header.slice(0, MAX_DISPLAY_LENGTH),
+    sample: samples[0]?.slice(0, MAX_DISPLAY_LENGTH) ?? null,
+  };
+}
+
 /**
  * Opens `document` (see device.pickDocument) and returns the source of an import:
  * `{ fileName, kind, columns, skippedLineCount, defaultChoices }`. `columns` holds one
@@ -21,7 +31,7 @@ export async function openImportFile(document, options) {
   return {
     fileName: document.name,
     kind: archive ? 'archive' : 'csv',
-    columns: table.columns.map(({ header, samples }) => ({ header, sample: samples[0] ?? null })),
+    columns: table.columns.map(summarizeColumn),
     skippedLineCount: table.skippedLineCount,
     defaultChoices: getDefaultChoices(table, new Date()),
     content,
@@ -75,16 +85,17 @@ function isSameCollection(puzzles, otherPuzzles) {
 }
 
 /**
- * Applies `plan` in one transaction. Its source must still be open. A rejection means that nothing
+ * Applies `plan` in one transaction. `source` must still be open. A rejection means that nothing
  * changed. Throws what applyPlan does, or importStale if the collection changed after the preview.
  */
-export async function confirmImport(plan, options) {
+export async function confirmImport(source, plan, options) {
   const { device, imageStore } = getServices();
   const commit = (change, writeOptions) =>
     commitChange((currentPuzzles) => {
       if (!isSameCollection(plan.storedPuzzles, currentPuzzles)) throw new AppError('importStale');
       return change;
     }, writeOptions);
-  await applyPlan(plan, { commit, files: device.files, imageStore }, options);
+  const { archive } = source.content;
+  await applyPlan(plan, { commit, archive, files: device.files, imageStore }, options);
   options?.onProgress?.(1);
 }

@@ -1,10 +1,11 @@
 import { AppError } from '../../catalog/errors';
 import { MAX_CATALOG_NUMBER } from '../../catalog/numbering';
+import { groupBy } from '../group-by';
 import { scaleProgress } from '../progress';
 import { readTable } from '../read-table';
 import { checkEntrySizes, CSV_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './format';
 import { decodeManifest } from './manifest';
-import { readZipEntries } from './zip';
+import { forEachZipEntry } from './zip';
 
 // Excel, OpenDocument and Numbers.
 const WORKBOOK_ENTRY = /^(?:xl\/workbook\.(?:xml|bin)|content\.xml|Index\/Document\.iwa)$/;
@@ -20,13 +21,35 @@ function findRootPrefix(entryNames) {
   throw new AppError(isWorkbook ? 'importWorkbook' : 'archiveForeign');
 }
 
+async function listEntries(zipFile, options) {
+  const entriesByName = new Map();
+  await forEachZipEntry(zipFile, options, (entry) => {
+    const { name, size } = entry;
+    if (entriesByName.has(name)) throw new AppError('archiveDamaged');
+    const isReadNow = name.endsWith(MANIFEST_ENTRY_NAME) || name.endsWith(CSV_ENTRY_NAME);
+    entriesByName.set(name, isReadNow ? entry : { size });
+  });
+  return entriesByName;
+}
+
+function readImages(zipFile, images, options, callback) {
+  const imagesByEntryName = groupBy(images, (image) => image.entryName);
+  return forEachZipEntry(zipFile, options, async (entry) => {
+    for (const image of imagesByEntryName.get(entry.name) ?? []) {
+      await callback(image, await entry.readBytes());
+    }
+  });
+}
+
 /**
- * Reads a full backup of `size` bytes. Returns its `table` (see readTable), its `settings` and
- * `images`: a Map from puzzle id to `{ puzzleId, source, size, readBytes() }`.
- * `fileReader` must stay open until the images are read. Entry names are only ever lookup keys.
+ * Reads the full backup `zipFile` (see forEachZipEntry). Entry names are only lookup keys. Returns:
+ * - `table` (see readTable) and `settings`.
+ * - `images`: a Map from puzzle id to `{ puzzleId, source, entryName, size }`.
+ * - `readImages(images, options, callback)`, which awaits `callback(image, bytes)` for one image at
+ *   a time. `zipFile` must still be open.
  */
-export async function readArchive(fileReader, size, options) {
-  const entriesByName = await readZipEntries(fileReader, size, scaleProgress(options, 0, 0.3));
+export async function readArchive(zipFile, options) {
+  const entriesByName = await listEntries(zipFile, scaleProgress(options, 0, 0.3));
   const rootPrefix = findRootPrefix([...entriesByName.keys()]);
   checkEntrySizes([...entriesByName.values()]);
 
@@ -40,7 +63,7 @@ export async function readArchive(fileReader, size, options) {
   const images = new Map(
     manifest.images.map(({ puzzleId, source, entryName }) => [
       puzzleId,
-      { puzzleId, source, ...getEntry(entryName) },
+      { puzzleId, source, entryName: rootPrefix + entryName, size: getEntry(entryName).size },
     ]),
   );
   const csvBytes = await getEntry(CSV_ENTRY_NAME).readBytes(scaleProgress(options, 0.3, 0.5));
@@ -48,5 +71,5 @@ export async function readArchive(fileReader, size, options) {
     ...scaleProgress(options, 0.5, 1),
     maxRows: MAX_CATALOG_NUMBER,
   });
-  return { table, images, settings: manifest.settings };
+  return { table, settings: manifest.settings, images, readImages: readImages.bind(null, zipFile) };
 }

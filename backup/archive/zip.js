@@ -26,7 +26,7 @@ const WRITER_OPTIONS = {
 };
 
 class FileRangeReader extends Reader {
-  constructor(fileReader, size) {
+  constructor({ fileReader, size }) {
     super();
     this.fileReader = fileReader;
     this.size = size;
@@ -41,7 +41,10 @@ class FileRangeReader extends Reader {
   }
 }
 
-/** Returns a zip.js progress callback that yields to the event loop while a large entry streams. */
+/**
+ * Returns a zip.js progress callback that yields to the event loop while a large entry streams.
+ * zip.js ignores what a callback throws, so an abort takes effect after the entry.
+ */
 function createEntryCheckpoint(options) {
   const passCheckpoint = createCheckpoint(options);
   return (byteCount, totalByteCount) => passCheckpoint(byteCount / totalByteCount);
@@ -60,35 +63,37 @@ async function readEntry(entry, options) {
 }
 
 /**
- * Lists the files in the zip archive of `size` bytes that `fileReader` (see files.openReader) reads.
- * Returns a Map from entry name to `{ size, readBytes(options) }`. readBytes verifies the CRC.
+ * Awaits `callback({ name, size, readBytes(options) })` for each entry of `zipFile`, which is
+ * `{ fileReader, size }` (see files.openReader). readBytes verifies the CRC. A retained entry holds
+ * several kilobytes, so callers iterate again instead of keeping a list.
  */
-export async function readZipEntries(fileReader, size, options) {
-  const zipReader = new ZipReader(new FileRangeReader(fileReader, size), {
+export async function forEachZipEntry(zipFile, options, callback) {
+  const zipReader = new ZipReader(new FileRangeReader(zipFile), {
     ...CODEC_OPTIONS,
     checkSignature: true,
   });
   const passCheckpoint = createCheckpoint(options);
-  const entriesByName = new Map();
-  // zip.js reports the entry count only to this callback, and ignores what the callback throws.
-  let progress;
-  const onprogress = (readCount, totalCount) => {
-    progress = { readCount, totalCount };
-  };
-  try {
-    for await (const entry of zipReader.getEntriesGenerator({ onprogress })) {
-      checkEntryCount(progress.totalCount);
-      await passCheckpoint(progress.readCount / progress.totalCount);
+  // zip.js reports the entry count only to this callback.
+  let entryCount;
+  const entries = zipReader.getEntriesGenerator({
+    onprogress(_, totalCount) {
+      entryCount = totalCount;
+    },
+  });
+  for (let index = 0; ; index += 1) {
+    const { done, value: entry } = await entries.next().catch((error) => {
+      throw toAppError(error, 'archiveDamaged');
+    });
+    if (done) return;
+    checkEntryCount(entryCount);
+    await passCheckpoint(index / entryCount);
+    await callback({
       // Windows PowerShell writes backslashes.
-      entriesByName.set(entry.filename.replaceAll('\\', '/'), {
-        size: entry.uncompressedSize,
-        readBytes: (readOptions) => readEntry(entry, readOptions),
-      });
-    }
-  } catch (error) {
-    throw toAppError(error, 'archiveDamaged');
+      name: entry.filename.replaceAll('\\', '/'),
+      size: entry.uncompressedSize,
+      readBytes: (readOptions) => readEntry(entry, readOptions),
+    });
   }
-  return entriesByName;
 }
 
 /** Returns a zip writer that awaits `writeBytes(bytes)`. Calls of `addEntry` must not overlap. */
