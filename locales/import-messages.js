@@ -1,6 +1,7 @@
 const MAX_VALUE_LENGTH = 40;
 
-function shortenValue(value) {
+/** Returns the start of the cell text `value`, on one line. */
+export function shortenValue(value) {
   // A code point takes at most two UTF-16 units, so this slice is long enough to detect an excess.
   const characters = Array.from(value.slice(0, 2 * MAX_VALUE_LENGTH + 1));
   const text = characters.slice(0, MAX_VALUE_LENGTH).join('').replace(/\s+/g, ' ');

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../global/theme';
 import Tabs from '../navigation/tabs';
+import Backup from '../screens/backup';
 import Detail from '../screens/detail';
 import Editor from '../screens/editor';
 import Insights from '../screens/insights';
@@ -46,6 +47,7 @@ export default function Routes({ draft }) {
           component={Viewer}
           options={{ animation: 'fade', gestureEnabled: false }}
         />
+        <Stack.Screen name="Backup" component={Backup} />
         <Stack.Screen name="Insights" component={Insights} />
       </Stack.Navigator>
     </NavigationContainer>

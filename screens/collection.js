@@ -12,6 +12,7 @@ export default function Collection() {
   const puzzleCount = usePuzzleCount();
   const isSelecting = useIsSelecting();
   const { groups, statusCounts } = useVisibleCollection();
+  const hasMatches = groups.length > 0;
 
   if (puzzleCount === 0) {
     return (
@@ -23,8 +24,8 @@ export default function Collection() {
   return (
     <Screen>
       <Controls statusCounts={statusCounts} />
-      {groups.length > 0 ? <PuzzleList groups={groups} /> : <NoMatches />}
-      {!isSelecting && <AddButton />}
+      {hasMatches ? <PuzzleList groups={groups} /> : <NoMatches />}
+      {hasMatches && !isSelecting && <AddButton />}
     </Screen>
   );
 }

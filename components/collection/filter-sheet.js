@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { NO_FILTERS, PIECE_RANGES } from '../../catalog/filters';
 import { listNamesByUse, MAX_SUGGESTIONS, suggestNames } from '../../catalog/suggestions';
 import { getNameKey } from '../../catalog/text';
@@ -10,6 +9,7 @@ import { closeOverlay } from '../../global/overlay';
 import { formatPieceRange } from '../puzzle/labels';
 import Button from '../ui/button';
 import Chip from '../ui/chip';
+import ChipGroup from '../ui/chip-group';
 import SearchField from '../ui/search-field';
 import Section from '../ui/section';
 import Sheet from '../ui/sheet';
@@ -20,7 +20,7 @@ function PieceRangeFilter() {
   const selectedRange = useBrowsingStore((state) => state.filters.pieceRange);
   return (
     <Section title={t('fields.pieceCount')}>
-      <View style={styles.chips}>
+      <ChipGroup label={t('fields.pieceCount')}>
         {PIECE_RANGES.map((range) => (
           <Chip
             key={range.min}
@@ -29,7 +29,7 @@ function PieceRangeFilter() {
             onPress={() => updateFilters({ pieceRange: range === selectedRange ? null : range })}
           />
         ))}
-      </View>
+      </ChipGroup>
     </Section>
   );
 }
@@ -53,7 +53,7 @@ function NameFilter({ field }) {
           onChangeText={setQuery}
         />
       )}
-      <View style={styles.chips}>
+      <ChipGroup label={t(`fields.${field}`)}>
         {suggestNames(names, query).map((name) => {
           const isSelected = getNameKey(name) === selectedKey;
           return (
@@ -65,7 +65,7 @@ function NameFilter({ field }) {
             />
           );
         })}
-      </View>
+      </ChipGroup>
     </Section>
   );
 }
@@ -91,7 +91,3 @@ export default function FilterSheet() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

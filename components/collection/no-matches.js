@@ -6,7 +6,6 @@ import { useEntries } from '../../global/collection';
 import { useTranslator } from '../../global/language';
 import Button from '../ui/button';
 import EmptyState from '../ui/empty-state';
-import IconBadge from '../ui/icon-badge';
 
 export default function NoMatches() {
   const { t } = useTranslator();
@@ -20,7 +19,7 @@ export default function NoMatches() {
 
   return (
     <EmptyState
-      illustration={<IconBadge icon="magnify" />}
+      isCompact
       title={t('collection.noMatches.title')}
       message={
         hiddenCount > 0

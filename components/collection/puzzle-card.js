@@ -6,7 +6,7 @@ import { openOverlay } from '../../global/overlay';
 import { selectPuzzles, toggleSelection, useSelectionStore } from '../../global/selection';
 import { createThemedStyles } from '../../global/theme';
 import { formatCatalogNumber, formatPieceCount } from '../puzzle/labels';
-import PuzzleSummary, { summaryFrameStyles } from '../puzzle/puzzle-summary';
+import { GridSummary, ListSummary, summaryFrameStyles } from '../puzzle/puzzle-summary';
 import { getSurfaceStyle } from '../ui/card';
 import Icon from '../ui/icon';
 import Touchable from '../ui/touchable';
@@ -53,7 +53,7 @@ export default memo(function PuzzleCard({ puzzle, layout }) {
       style={[styles.card, summaryFrameStyles[layout], isSelected && styles.selected]}
       {...behaviorProps}
     >
-      <PuzzleSummary puzzle={puzzle} layout={layout} />
+      {layout === 'grid' ? <GridSummary puzzle={puzzle} /> : <ListSummary puzzle={puzzle} />}
       {isSelecting && (
         <View style={styles.checkbox}>
           <Icon

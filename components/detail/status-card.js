@@ -3,7 +3,6 @@ import { getDurationInDays, getNextStatus } from '../../catalog/status';
 import { getToday } from '../../global/clock';
 import { useTranslator } from '../../global/language';
 import { openOverlay } from '../../global/overlay';
-import { joinParts } from '../puzzle/labels';
 import StatusChip from '../puzzle/status-chip';
 import StatusSheet from '../puzzle/status-sheet';
 import { changeStatus } from '../puzzle/undoable-edits';
@@ -17,10 +16,10 @@ export default function StatusCard({ puzzle }) {
   const { id, status, startedAt, completedAt } = puzzle;
   const nextStatus = getNextStatus(status);
   const dayCount = getDurationInDays(puzzle, getToday());
-  const dates = joinParts(
+  const dateLabels = [
     startedAt && t('detail.started', { date: formatDate(startedAt) }),
     completedAt && t('detail.completed', { date: formatDate(completedAt) }),
-  );
+  ].filter(Boolean);
   const setStatus = (newStatus) => changeStatus([id], newStatus);
 
   return (
@@ -32,12 +31,16 @@ export default function StatusCard({ puzzle }) {
             {t(`detail.duration.${status}`, { count: dayCount })}
           </Text>
         )}
-        {dates !== '' && (
-          <Text size={12} color="muted" style={styles.dates}>
-            {dates}
-          </Text>
-        )}
       </View>
+      {dateLabels.length > 0 && (
+        <View style={[styles.summary, styles.dates]}>
+          {dateLabels.map((label) => (
+            <Text key={label} size={12} color="muted">
+              {label}
+            </Text>
+          ))}
+        </View>
+      )}
       <WrappingRow>
         {nextStatus && (
           <Button label={t(`detail.moveTo.${nextStatus}`)} onPress={() => setStatus(nextStatus)} />
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 6,
+    columnGap: 12,
   },
-  dates: { width: '100%' },
+  dates: { marginTop: -6 },
 });

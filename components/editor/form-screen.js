@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CARD_GAP } from '../../global/theme';
 import BackHeader from '../ui/back-header';
 import FooterBar from '../ui/footer-bar';
@@ -15,23 +14,22 @@ const MIN_HEIGHT_FOR_STICKY_FOOTER = 640;
 
 /** A screen whose footer and focused field stay above the keyboard. */
 export default function FormScreen({ title, footer, scrollViewRef, contentRef, children }) {
-  const insets = useSafeAreaInsets();
   const isFooterSticky = useWindowDimensions().height >= MIN_HEIGHT_FOR_STICKY_FOOTER;
   const [footerHeight, setFooterHeight] = useState(0);
-  const coveredHeight = isFooterSticky ? footerHeight - insets.bottom : 0;
   const footerBar = (
-    <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
-      <FooterBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-        {footer}
-      </FooterBar>
-    </KeyboardStickyView>
+    <FooterBar
+      isSticky={isFooterSticky}
+      onContentLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </FooterBar>
   );
   return (
     <Screen header={<BackHeader isCancelable title={title} />} footer={footerBar}>
       <Page
         ref={scrollViewRef}
         scrollComponent={KeyboardAwareScrollView}
-        bottomOffset={coveredHeight + FIELD_CLEARANCE}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + FIELD_CLEARANCE}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}

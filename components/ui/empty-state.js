@@ -2,12 +2,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CARD_GAP, GUTTER } from '../../global/theme';
 import Text from './text';
 
-/** A centered illustration, title and message. The children are the actions. */
-export default function EmptyState({ illustration, title, message, children }) {
+/**
+ * A centered illustration, title and message. The children are the actions.
+ * `isCompact` keeps everything at the top, where an open keyboard does not cover it.
+ */
+export default function EmptyState({ illustration, title, message, isCompact, children }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isCompact && styles.compact]}
+    >
       {illustration}
-      <Text role="heading" size={24} weight="semibold" style={styles.title}>
+      <Text role="heading" size={isCompact ? 20 : 24} weight="semibold" style={styles.title}>
         {title}
       </Text>
       <Text color="muted" style={styles.message}>
@@ -26,6 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2 * GUTTER,
     paddingVertical: GUTTER,
   },
+  compact: { justifyContent: 'flex-start' },
   title: { marginTop: 16, textAlign: 'center' },
   message: { marginTop: 8, maxWidth: 340, textAlign: 'center' },
   actions: { gap: CARD_GAP, width: '100%', maxWidth: 340, marginTop: 20 },

@@ -1,15 +1,20 @@
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from '../../global/theme';
 
-/** The bottom bar that holds the main action of a stacked screen. */
-export default function FooterBar({ onLayout, children }) {
+/** The bottom bar that holds a screen's main action. With `isSticky` it rides on the keyboard. */
+export default function FooterBar({ isSticky = true, onContentLayout, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View onLayout={onLayout} style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View style={styles.content}>{children}</View>
-    </View>
+    <KeyboardStickyView enabled={isSticky} offset={{ opened: insets.bottom }}>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View onLayout={onContentLayout} style={styles.content}>
+          {children}
+        </View>
+      </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -12,13 +12,20 @@ const TONE_ICONS = {
 };
 
 /** A tinted message. `tone` is a key of TONE_ICONS, `leading` replaces the icon, children go below. */
-export default function Notice({ tone, title, message, leading, children }) {
+export default function Notice({
+  tone,
+  icon = TONE_ICONS[tone],
+  leading,
+  title,
+  message,
+  children,
+}) {
   const { colors } = useTheme();
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View role="alert" style={styles.row}>
-        {leading ?? <Icon name={TONE_ICONS[tone]} size={20} color={tone} />}
+        {leading ?? <Icon name={icon} size={20} color={tone} />}
         <View style={styles.texts}>
           <Text weight="medium" color={tone}>
             {title}

@@ -4,7 +4,7 @@ import Icon from './icon';
 import ListRow from './list-row';
 import Sheet from './sheet';
 
-/** A sheet that closes on choosing one of `options`: `[{ value, label, icon, iconColor }]`. */
+/** A sheet that closes on choosing one of `options`: `[{ value, label, hint, icon, iconColor }]`. */
 export default function OptionSheet({ title, options, value, onSelect, children }) {
   function selectOption(option) {
     closeOverlay();
@@ -24,6 +24,7 @@ export default function OptionSheet({ title, options, value, onSelect, children 
               icon={option.icon}
               iconColor={option.iconColor}
               title={option.label}
+              subtitle={option.hint}
               accessory={
                 <Icon
                   name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -7,23 +7,30 @@ import IconButton from './icon-button';
 import SlideInView from './slide-in-view';
 import Text from './text';
 
-/** A bottom sheet, to be shown with openOverlay. The children scroll above a fixed `footer`. */
-export default function Sheet({ title, footer, children }) {
+/**
+ * A bottom sheet, to be shown with openOverlay. The children scroll above a fixed `footer`.
+ * A virtualized `list` replaces the children and gets the full height.
+ */
+export default function Sheet({ title, list, footer, children }) {
   const { t } = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.frame, { paddingTop: insets.top + GUTTER }]}>
-      <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <SlideInView
+        style={[styles.sheet, list && styles.fullHeight, { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.header}>
           <Text role="heading" size={18} weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('actions.close')} onPress={closeOverlay} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {list ?? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SlideInView>
     </View>
@@ -40,6 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: 20,
     backgroundColor: colors.card,
   },
+  fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
