@@ -1,7 +1,6 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
-import App from '../App';
 import { createBrowserDevice } from './device';
+import { mountApp } from './mount-app';
 import { fillSampleCollection } from './sample';
 
 async function startPreview() {
@@ -10,7 +9,7 @@ async function startPreview() {
     // The app starts even after a failure, because it has a screen for an unreadable database.
     await fillSampleCollection(device).catch(console.error);
   }
-  registerRootComponent(() => <App device={device} />);
+  mountApp(device);
 }
 
 startPreview();

@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createWebMetroConfig } = require('./node/metro');
 
-const config = getDefaultConfig(__dirname);
-// expo-sqlite's browser build loads SQLite as a WebAssembly asset.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createWebMetroConfig(__dirname);
