@@ -1,0 +1,3 @@
+const { createWebMetroConfig } = require('../../../dev/node/metro');
+
+module.exports = createWebMetroConfig(__dirname);
