@@ -1,4 +1,11 @@
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+
+const DOWNLOAD_OPTIONS = {
+  sessionType: FileSystemSessionType.FOREGROUND,
+  // iOS sends a host's cookies back to it unless the request has its own Cookie header.
+  headers: Platform.select({ ios: { Cookie: '' }, default: {} }),
+};
 
 /**
  * Starts one GET of `url` into `destinationUri`. `response` resolves to `{ status, contentType }`
@@ -6,11 +13,8 @@ import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system
  * Only the legacy API reports the status and headers and can also be canceled reliably.
  */
 export function startDownload(url, destinationUri, onProgress) {
-  const task = createDownloadResumable(
-    url,
-    destinationUri,
-    { sessionType: FileSystemSessionType.FOREGROUND },
-    (progress) => onProgress(progress.totalBytesWritten, progress.totalBytesExpectedToWrite),
+  const task = createDownloadResumable(url, destinationUri, DOWNLOAD_OPTIONS, (progress) =>
+    onProgress(progress.totalBytesWritten, progress.totalBytesExpectedToWrite),
   );
 
   async function readResponse() {

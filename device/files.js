@@ -1,13 +1,14 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { copyAsync, getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 /** File access by URI. A directory URI ends with a slash. */
 export const files = {
   documentDirectory: Paths.document.uri,
   cacheDirectory: Paths.cache.uri,
 
-  async getFreeSpace() {
-    return Paths.availableDiskSpace;
+  /** Resolves to bytes. Paths.availableDiskSpace omits the space that iOS frees on demand. */
+  getFreeSpace() {
+    return getFreeDiskStorageAsync();
   },
 
   async createDirectory(uri) {
@@ -44,8 +45,12 @@ export const files = {
     }
   },
 
-  async copyFile(sourceUri, destinationUri) {
-    await new File(sourceUri).copy(new File(destinationUri));
+  /**
+   * `sourceUri` may be an Android content URI, and `destinationUri` must not exist.
+   * File#copy would write an empty file, without an error, if the provider serves a pipe.
+   */
+  copyFile(sourceUri, destinationUri) {
+    return copyAsync({ from: sourceUri, to: destinationUri });
   },
 
   async moveFile(sourceUri, destinationUri) {

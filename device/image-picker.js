@@ -1,6 +1,17 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
+const ANDROID_10_API_LEVEL = 29;
+
+async function requestCameraPermissions() {
+  const response = await ImagePicker.requestCameraPermissionsAsync();
+  // Before Android 10, launchCameraAsync also rejects without the storage permission.
+  const needsStorage = Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL;
+  return response.granted && needsStorage
+    ? ImagePicker.requestMediaLibraryPermissionsAsync()
+    : response;
+}
 
 function getPickedUri(result) {
   return result?.assets?.[0]?.uri ?? null;
@@ -10,7 +21,7 @@ function getPickedUri(result) {
 export const imagePicker = {
   async requestPermission(source) {
     const response = await (source === 'camera'
-      ? ImagePicker.requestCameraPermissionsAsync()
+      ? requestCameraPermissions()
       : ImagePicker.requestMediaLibraryPermissionsAsync());
     return response.granted;
   },
