@@ -4,6 +4,7 @@ import { useTranslator } from '../../global/language';
 import { closeOverlay } from '../../global/overlay';
 import { CARD_GAP, createThemedStyles, GUTTER } from '../../global/theme';
 import Button from './button';
+import OverlayTitle from './overlay-title';
 import SlideInView from './slide-in-view';
 import Text from './text';
 import WrappingRow from './wrapping-row';
@@ -31,9 +32,7 @@ export default function ConfirmDialog({
     <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <SlideInView style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" size={18} weight="semibold">
-            {title}
-          </Text>
+          <OverlayTitle>{title}</OverlayTitle>
           <Text color="muted">{message}</Text>
           {children}
           <WrappingRow>

@@ -2,6 +2,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { closeOverlay, useOverlayStore } from '../../global/overlay';
 import { createThemedStyles } from '../../global/theme';
+import { OVERLAY_TITLE_ID } from './overlay-title';
 
 /** Shows the open sheet or dialog. The Modal holds the focus and reports Android's Back button. */
 export default function OverlayHost() {
@@ -10,6 +11,7 @@ export default function OverlayHost() {
   if (!element) return null;
   return (
     <Modal
+      aria-labelledby={OVERLAY_TITLE_ID}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

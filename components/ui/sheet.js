@@ -4,8 +4,8 @@ import { useTranslator } from '../../global/language';
 import { closeOverlay } from '../../global/overlay';
 import { CARD_GAP, createThemedStyles, GUTTER } from '../../global/theme';
 import IconButton from './icon-button';
+import OverlayTitle from './overlay-title';
 import SlideInView from './slide-in-view';
-import Text from './text';
 
 /**
  * A bottom sheet, to be shown with openOverlay. The children scroll above a fixed `footer`.
@@ -21,9 +21,9 @@ export default function Sheet({ title, list, footer, children }) {
         style={[styles.sheet, list && styles.fullHeight, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <Text role="heading" size={18} weight="semibold" numberOfLines={2} style={styles.title}>
+          <OverlayTitle numberOfLines={2} style={styles.title}>
             {title}
-          </Text>
+          </OverlayTitle>
           <IconButton icon="close" label={t('actions.close')} onPress={closeOverlay} />
         </View>
         {list ?? (
