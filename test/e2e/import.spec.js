@@ -45,7 +45,7 @@ test('an unknown column can be added to the notes', async ({ app }) => {
 test('an ambiguous date has to be settled before Confirm', async ({ app }) => {
   await app.previewImport(createCsvFile(['title,completed_at', 'Venice,3/4/2024']));
   await expect(app.getControl('button', 'Confirm')).toBeDisabled();
-  await app.selectOption('Day first April 3');
+  await app.selectOption('Day first, April 3');
   await app.confirmImport();
   expect((await app.readPuzzles())[1].completedAt).toBe('2024-04-03');
 });
