@@ -47,6 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GUTTER,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   summary: { flexGrow: 1, flexShrink: 0 },
 }));

@@ -3,9 +3,7 @@ import { useOpenCollection } from '../collection/use-open-collection';
 import Card from '../ui/card';
 import ListRow from '../ui/list-row';
 
-export default function InfoCard({
-  puzzle: { manufacturer, notes, imageUrl, createdAt, updatedAt },
-}) {
+export default function InfoCard({ puzzle: { manufacturer, imageUrl, createdAt, updatedAt } }) {
   const { t, formatDate } = useTranslator();
   const openCollection = useOpenCollection();
   return (
@@ -18,7 +16,7 @@ export default function InfoCard({
           onPress={() => openCollection({ manufacturer })}
         />
       )}
-      {notes && <ListRow icon="note-text-outline" title={notes} subtitle={t('fields.notes')} />}
+
       {imageUrl && <ListRow icon="link-variant" title={imageUrl} subtitle={t('fields.imageUrl')} />}
       <ListRow
         icon="calendar-plus"

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
+    rowGap: 4,
   },
   dates: { marginTop: -6 },
 });

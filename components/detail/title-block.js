@@ -9,6 +9,8 @@ import Icon from '../ui/icon';
 import Text from '../ui/text';
 import Touchable from '../ui/touchable';
 
+const MAX_LARGE_TITLE_LENGTH = 50;
+
 function SeriesLink({ series }) {
   const { t } = useTranslator();
   const openCollection = useOpenCollection();
@@ -26,7 +28,12 @@ function SeriesLink({ series }) {
 export default function TitleBlock({ puzzle }) {
   return (
     <View>
-      <Text role="heading" size={24} weight="semibold" selectable>
+      <Text
+        role="heading"
+        size={puzzle.title.length > MAX_LARGE_TITLE_LENGTH ? 18 : 24}
+        weight="semibold"
+        selectable
+      >
         {puzzle.title}
       </Text>
       {puzzle.series && <SeriesLink series={puzzle.series} />}

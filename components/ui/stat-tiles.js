@@ -9,23 +9,24 @@ const LABEL_SIZE = 12;
 const VALUE_GLYPH_WIDTH = 0.6;
 const LABEL_GLYPH_WIDTH = 0.55;
 const HORIZONTAL_PADDING = 2;
-const MAX_MIN_WIDTH = 280;
+const NARROWEST_ROW_WIDTH = 280;
+const MIN_WINDOW_WIDTH_PER_TILE = 90;
 
 /** Tiles are equally wide. One whose text needs more grows, and the row wraps rather than a word. */
-function StatTile({ label, value }) {
+function StatTile({ label, value, flexBasis }) {
   const { fontScale } = useWindowDimensions();
   const valueSize = value.length > MAX_LARGE_VALUE_LENGTH ? 16 : 20;
   const textWidth = Math.max(
     value.length * valueSize * VALUE_GLYPH_WIDTH,
     (label.length + 1) * LABEL_SIZE * LABEL_GLYPH_WIDTH,
   );
-  const minWidth = Math.min(textWidth * fontScale + 2 * HORIZONTAL_PADDING, MAX_MIN_WIDTH);
+  const minWidth = Math.min(textWidth * fontScale + 2 * HORIZONTAL_PADDING, NARROWEST_ROW_WIDTH);
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, { minWidth }]}
+      style={[styles.tile, { flexBasis, minWidth }]}
     >
       <Text size={valueSize} weight="semibold" color="accent" style={styles.value}>
         {value}
@@ -39,10 +40,12 @@ function StatTile({ label, value }) {
 
 /** A row of figures. `stats` is `[{ label, value }]`, with each value already formatted. */
 export default function StatTiles({ stats }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / stats.length >= MIN_WINDOW_WIDTH_PER_TILE * fontScale;
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
-        <StatTile key={stat.label} {...stat} />
+        <StatTile key={stat.label} {...stat} flexBasis={fitsOneRow ? 0 : '40%'} />
       ))}
     </View>
   );
@@ -52,7 +55,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
     flexGrow: 1,
-    flexBasis: 76,
     justifyContent: 'center',
     gap: 0,
     paddingHorizontal: HORIZONTAL_PADDING,
