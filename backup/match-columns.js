@@ -1,13 +1,23 @@
+import { parseInteger } from '../catalog/integers';
 import { parseCell } from './parse-cells';
-import { findHeaderTerms, isPlaceholder } from './vocabulary';
+import { findHeaderTerms, hasBracketedSuffix, isPlaceholder } from './vocabulary';
 
 /** A column's target is one of CSV_FIELDS, ADD_TO_NOTES, or null to ignore the column. */
 export const ADD_TO_NOTES = 'addToNotes';
 
 function doSamplesFit({ header, samples }, field, today) {
   const values = samples.filter((text) => !isPlaceholder(text));
-  const invalidValues = values.filter((text) => parseCell(field, text, { header, today }).error);
+  const invalidValues = values.filter((text) =>
+    field === 'title'
+      ? parseInteger(text) !== null
+      : parseCell(field, text, { header, today }).error,
+  );
   return invalidValues.length <= values.length / 2;
+}
+
+// A suffix can change the meaning, so "Piece count" wins over "Pieces (missing)".
+function compareCandidates(a, b) {
+  return a.isAmbiguous - b.isAmbiguous || a.hasSuffix - b.hasSuffix || a.rank - b.rank;
 }
 
 /** Returns the default target of each of `table.columns`. No field is the target of two columns. */
@@ -15,10 +25,10 @@ export function matchColumns({ columns }, today) {
   const candidates = columns.flatMap((column, index) =>
     findHeaderTerms(column.header)
       .filter(({ field, isAmbiguous }) => !isAmbiguous || doSamplesFit(column, field, today))
-      .map(({ field, rank }) => ({ field, rank, index })),
+      .map((term) => ({ ...term, index, hasSuffix: hasBracketedSuffix(column.header) })),
   );
   const columnTargets = columns.map(() => null);
-  for (const { field, index } of candidates.sort((a, b) => a.rank - b.rank)) {
+  for (const { field, index } of candidates.sort(compareCandidates)) {
     if (!columnTargets.includes(field)) columnTargets[index] ??= field;
   }
   return columnTargets;

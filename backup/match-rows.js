@@ -3,6 +3,7 @@ import { CONTENT_FIELDS } from './csv-format';
 import { addToGroup } from './group-by';
 import { mergeRow } from './merge-row';
 import { forEachInSlices, scaleProgress } from './progress';
+import { removeLeadingZeros } from './reformatted-text';
 
 const IDENTITY_FIELDS = ['title', 'series', 'manufacturer', 'pieceCount', 'year', 'boxNumber'];
 
@@ -22,7 +23,7 @@ const MATCH_PASSES = [
 async function matchByKey(matches, unmatchedPuzzles, keyFields, options) {
   const openMatches = matches.filter((match) => !match.id && !match.storedPuzzle);
   if (openMatches.length === 0 || unmatchedPuzzles.size === 0) return;
-  const getKey = (puzzle) => keyFields.map((field) => puzzle[field]).join('\0');
+  const getKey = (puzzle) => keyFields.map((field) => removeLeadingZeros(puzzle[field])).join('\0');
 
   // In descending order, so that pop() returns the lowest catalog number.
   const candidates = [...unmatchedPuzzles.values()].sort(

@@ -1,8 +1,15 @@
 import { parseField } from '../catalog/fields';
 import { parseInteger, parseQuantity } from '../catalog/integers';
 import { normalizeText } from '../catalog/text';
+import { CSV_HEADERS } from './csv-format';
 import { parseDate, parseTimestamp } from './parse-dates';
-import { findHeaderTerms, findStatus, isPlaceholder, parseBoolean } from './vocabulary';
+import {
+  findHeaderTerms,
+  findStatus,
+  hasBracketedSuffix,
+  isPlaceholder,
+  parseBoolean,
+} from './vocabulary';
 
 /** The status value of a "no" under "Completed". The start date decides between the other two. */
 export const NOT_COMPLETED = 'not_completed';
@@ -11,7 +18,7 @@ const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 // "2x1000", "500*4", "3 × 49 Teile"
 const MULTIPLICATION = /^(\d[\d.,]*)\s?[x×*]\s?(\d.*)$/i;
 // "50x70 cm" is a size, not 50 puzzles.
-const LENGTH_UNIT = /(?:cm|mm|in|inch|inches)\.?$/i;
+const LENGTH_UNIT = /(?:cm|mm|in|inch|inches|zoll|pouces|pulgadas)\.?$/i;
 
 function toResult(value, errorCode) {
   return value === null ? { error: { code: errorCode, values: {} } } : { value };
@@ -38,11 +45,29 @@ function getAffirmedStatus(header) {
   return isStatusHeader || status === 'not_started' ? null : status;
 }
 
-function parseStatusCell(text, { header }) {
+function parseStatus(text, header) {
   const isAffirmed = parseBoolean(text);
   const affirmedStatus = isAffirmed === null ? null : getAffirmedStatus(header);
-  if (affirmedStatus) return { value: isAffirmed ? affirmedStatus : NOT_COMPLETED };
-  return toResult(findStatus(text) ?? null, 'unknownStatus');
+  if (affirmedStatus) return isAffirmed ? affirmedStatus : NOT_COMPLETED;
+  return findStatus(text) ?? null;
+}
+
+function parseStatusCell(text, { header }) {
+  const status = parseStatus(text, header);
+  const isAddedToNotes = status !== null && hasBracketedSuffix(text);
+  return { ...toResult(status, 'unknownStatus'), isAddedToNotes };
+}
+
+/**
+ * A spreadsheet that drops the zone from an exported updated_at leaves either UTC or local time.
+ * The earlier reading is used, because the later one could overwrite a newer edit in a merge.
+ */
+function parseUpdatedAtCell(text, context) {
+  const localTimestamp = parseTimestamp(text, context);
+  const isZoneDropped = context.header === CSV_HEADERS.updatedAt && !text.endsWith('Z');
+  if (!isZoneDropped) return toResult(localTimestamp, 'notDate');
+  const utcTimestamp = parseTimestamp(text, { ...context, defaultZone: 'Z' });
+  return toResult(utcTimestamp < localTimestamp ? utcTimestamp : localTimestamp, 'notDate');
 }
 
 const parseDateCell = (text, context) => toResult(parseDate(text, context), 'notDate');
@@ -59,7 +84,7 @@ const TYPED_CELL_PARSERS = {
   completedAt: parseDateCell,
   imageUrl: (text, { today }) => parseField('imageUrl', text, today),
   createdAt: parseTimestampCell,
-  updatedAt: parseTimestampCell,
+  updatedAt: parseUpdatedAtCell,
 };
 
 /**

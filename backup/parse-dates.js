@@ -16,6 +16,12 @@ const MONTH_NAMES = [en, de, fr, es]
   )
   // German Excel's abbreviation of "März" is not a prefix of it.
   .concat({ name: 'mrz', month: 3 });
+// "tuesday, " in a spreadsheet's long date format.
+const WEEKDAY_PREFIX = new RegExp(
+  `^(?:${[en, de, fr, es].flatMap(({ weekdays }) => weekdays.map(foldText)).join('|')}),? `,
+);
+// What LibreOffice and Google Sheets show for a date formula that refers to an empty cell.
+const ZERO_DATE = '1899-12-30';
 
 // "2024-02-20", "2024/2/20"
 const YEAR_FIRST_DATE = /^(\d{4})([-/.])(\d{1,2})\2(\d{1,2})$/;
@@ -26,13 +32,13 @@ const DAY_MONTH_NAME_DATE =
   /^(\d{1,2})(?:st|nd|rd|th|er)?[ ./-]+(?:de )?([a-z]{3,})[ .,/-]+(?:de )?(\d{4}|\d\d)$/;
 // "february 20, 2024"
 const MONTH_NAME_DAY_DATE = /^([a-z]{3,})[ .]+(\d{1,2})(?:st|nd|rd|th)?[ ,]+(\d{4})$/;
-// "T10:02:00.000Z", " 6:40 PM", " 10:02:00 +01:00"
+// "T10:02:00.000Z", " 6:40 PM", " 6:40 p. m.", " 10:02:00 +01:00"
 const TIME_SUFFIX =
-  /(?:T|,?\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s?([AP]M)?\s?(?:(Z|UTC)|([+-]\d\d):?(\d\d)?)?$/i;
+  /(?:T|,?\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s?(?:([AP])\.?\s?M\.?)?\s?(?:(Z|UTC)|([+-]\d\d):?(\d\d)?)?$/i;
 const STORED_TIMESTAMP = /^(\d{4})-(\d\d)-(\d\d)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
-function padNumber(number, length = 2) {
-  return String(number).padStart(length, '0');
+function padNumber(number) {
+  return String(number).padStart(2, '0');
 }
 
 function isCalendarDate(year, month, day) {
@@ -49,8 +55,9 @@ function expandYear(yearText, today) {
 
 function buildIsoDate(yearText, month, day, today) {
   const year = expandYear(yearText, today);
-  if (!isCalendarDate(year, Number(month), Number(day))) return null;
-  return `${padNumber(year, 4)}-${padNumber(month)}-${padNumber(day)}`;
+  if (year < 1000 || !isCalendarDate(year, Number(month), Number(day))) return null;
+  const date = `${year}-${padNumber(month)}-${padNumber(day)}`;
+  return date === ZERO_DATE ? null : date;
 }
 
 function findMonth(prefix) {
@@ -65,6 +72,7 @@ function parseUnambiguousDate(dateText, today) {
   if (yearFirst) return buildIsoDate(yearFirst[1], yearFirst[3], yearFirst[4], today);
   const dayFirstText = foldText(dateText)
     .replace(/\s/g, ' ')
+    .replace(WEEKDAY_PREFIX, '')
     .replace(MONTH_NAME_DAY_DATE, '$2 $1 $3');
   const [, day, monthName, year] = DAY_MONTH_NAME_DATE.exec(dayFirstText) ?? [];
   return day ? buildIsoDate(year, findMonth(monthName), day, today) : null;
@@ -94,9 +102,9 @@ export function parseDate(text, { dateOrder, today }) {
   return candidates[dateOrder] ?? candidates.dayFirst ?? candidates.monthFirst;
 }
 
-function parseIsoTime(text) {
+function parseIsoTime(text, defaultZone = '') {
   const match = TIME_SUFFIX.exec(text);
-  if (!match) return '00:00:00.000';
+  if (!match) return `00:00:00.000${defaultZone}`;
   const [
     ,
     hourText,
@@ -109,13 +117,16 @@ function parseIsoTime(text) {
     offsetMinute = '00',
   ] = match;
   let hour = Number(hourText);
-  if (meridiem) hour = (hour % 12) + (meridiem.toUpperCase() === 'PM' ? 12 : 0);
+  if (meridiem) hour = (hour % 12) + (meridiem.toUpperCase() === 'P' ? 12 : 0);
   const millisecond = fraction.padEnd(3, '0').slice(0, 3);
-  const offset = offsetHour ? `${offsetHour}:${offsetMinute}` : '';
+  const offset = offsetHour ? `${offsetHour}:${offsetMinute}` : defaultZone;
   return `${padNumber(hour)}:${minute}:${second}.${millisecond}${utc ? 'Z' : offset}`;
 }
 
-/** Returns `text` in Date#toISOString form, or null. A time without a zone is local time. */
+/**
+ * Returns `text` in Date#toISOString form, or null. A time without a zone is in
+ * `context.defaultZone`, such as "Z", or else in local time.
+ */
 export function parseTimestamp(text, context) {
   const match = STORED_TIMESTAMP.exec(text);
   if (match)
@@ -123,6 +134,6 @@ export function parseTimestamp(text, context) {
   const date = parseDate(text, context);
   if (date === null) return null;
   // toJSON returns null for an invalid time. The pattern excludes years past 9999.
-  const timestamp = new Date(`${date}T${parseIsoTime(text)}`).toJSON();
+  const timestamp = new Date(`${date}T${parseIsoTime(text, context.defaultZone)}`).toJSON();
   return STORED_TIMESTAMP.test(timestamp) ? timestamp : null;
 }

@@ -1,3 +1,4 @@
+import { toIsoDate } from '../catalog/dates';
 import { applyPatch, EMPTY_PUZZLE, isDownloadPending } from '../catalog/puzzle';
 import { getNameKey } from '../catalog/text';
 import { assignNumbers } from './assign-numbers';
@@ -6,6 +7,7 @@ import { matchRows } from './match-rows';
 import { mergeRow } from './merge-row';
 import { attachArchiveImage, shouldRestoreImage } from './plan-images';
 import { forEachInSlices, scaleProgress } from './progress';
+import { findReformattedFields } from './reformatted-text';
 import { createNote, createRejection, sortByRow } from './report';
 import { findDateSequenceError, findNotesOverflow } from './row-rules';
 
@@ -57,9 +59,20 @@ function findMergeError(row, puzzle) {
   return overflowError ?? findDateSequenceError(puzzle);
 }
 
-function mergeMatch(plan, { row, storedPuzzle }, { mode, applyOlderEdits }) {
+/** Resets each text of `puzzle` that a spreadsheet reformatted to its stored value, in place. */
+function revertReformattedText(plan, { row, storedPuzzle, puzzle }, today) {
+  const fields = findReformattedFields(puzzle, storedPuzzle, today);
+  for (const field of fields) puzzle[field] = storedPuzzle[field];
+  if (fields.length > 0) plan.notes.push(createNote(row, 'textKept'));
+}
+
+function mergeMatch(plan, { row, storedPuzzle }, { choices, archiveImages }, today) {
+  const { mode, applyOlderEdits } = choices;
   const puzzle = mergeRow(storedPuzzle, row);
-  if (mode === 'replace' || puzzle.updatedAt > storedPuzzle.updatedAt) return puzzle;
+  if (puzzle.updatedAt > storedPuzzle.updatedAt) return puzzle;
+  const isCsvFile = archiveImages === undefined;
+  if (isCsvFile) revertReformattedText(plan, { row, storedPuzzle, puzzle }, today);
+  if (mode === 'replace') return puzzle;
   if (!hasDifference(puzzle, storedPuzzle, CONTENT_FIELDS)) return storedPuzzle;
   plan.olderEditCount += 1;
   return applyOlderEdits ? puzzle : storedPuzzle;
@@ -73,13 +86,15 @@ function addRowNotes(plan, { row, storedPuzzle, hasRepeatedId }) {
   }
 }
 
-async function createDrafts(plan, matches, { choices, now, createId }, options) {
+async function createDrafts(plan, matches, context, options) {
+  const { now, createId } = context;
+  const today = toIsoDate(now);
   const timestamp = now.toISOString();
   const drafts = [];
   await forEachInSlices(matches, options, (match) => {
     const { row, storedPuzzle } = match;
     const puzzle = storedPuzzle
-      ? mergeMatch(plan, match, choices)
+      ? mergeMatch(plan, match, context, today)
       : buildNewPuzzle(match, timestamp, createId);
     const error = storedPuzzle && findMergeError(row, puzzle);
     if (error) {

@@ -10,6 +10,7 @@ import { groupBy } from './group-by';
 const LABEL_SETS = [en, de, fr, es];
 // No known term is longer, so longer text is never folded.
 const MAX_TERM_LENGTH = 100;
+const BRACKETED_SUFFIX = /(.)[([].*[)\]]\W*$/s;
 
 // Within a field, an earlier term wins over a later one.
 const HEADER_SYNONYMS = {
@@ -17,7 +18,7 @@ const HEADER_SYNONYMS = {
   catalogNumber:
     'catalogue number, catalog no, catalogue no, cat no, Katalognr, numéro de catalogue, número de catálogo',
   title: `puzzle title, puzzle name, name, Puzzletitel, nom du puzzle, nom, nombre del puzzle,
-    nombre, puzzle, jigsaw, Bezeichnung, Motiv, rompecabezas`,
+    Bezeichnung, Motiv`,
   series: 'series name, collection, Reihe, Kollektion, colección',
   year: `release year, year released, release date, released, published, Erscheinungsjahr,
     année de sortie, date de sortie, año de lanzamiento, fecha de lanzamiento`,
@@ -44,6 +45,8 @@ const HEADER_SYNONYMS = {
 // Terms with several meanings. They name the field only if the column's values fit it.
 const AMBIGUOUS_HEADERS = {
   catalogNumber: '#, №, number, no, nr, n°, Nummer, numéro',
+  // "Puzzle #" and the French "Nombre" hold numbers.
+  title: 'nombre, puzzle, jigsaw, rompecabezas',
   startedAt: 'started, start, begonnen, Beginn, commencé, début, empezado, inicio',
   completedAt: 'end, finish, Ende, fin',
   status: 'state, progress, Stand, état',
@@ -52,20 +55,25 @@ const AMBIGUOUS_HEADERS = {
 
 const STATUS_SYNONYMS = {
   not_started: `unstarted, not yet started, not done, to do, new, unopened, sealed, offen, neu,
-    ungelegt, nicht angefangen, pas commencé, à faire, no empezado, pendiente`,
+    ungelegt, nicht angefangen, pas commencé, à faire, no empezado, sin hacer, sin montar, pendiente`,
   in_progress: `started, ongoing, WIP, begonnen, angefangen, in Bearbeitung, commencé, empezado,
     en progreso, en proceso`,
   completed: `done, complete, finished, solved, assembled, fertiggestellt, abgeschlossen, erledigt,
-    gelegt, beendet, fini, fait, achevé, completado, hecho, acabado`,
+    gelegt, beendet, fini, fait, achevé, completado, hecho, acabado, montado`,
 };
 
-/** Returns `text` without case, accents, spaces, punctuation and a bracketed tail. */
+/** Returns `text` without case, accents, spaces, punctuation and a bracketed suffix. */
 function toTermKey(text) {
   if (text.length > MAX_TERM_LENGTH) return text;
   const foldedText = foldText(text).trim();
-  const key = foldedText.replace(/(.)[([].*[)\]]\W*$/s, '$1').replace(/[^\p{L}\p{N}]|º/gu, '');
+  const key = foldedText.replace(BRACKETED_SUFFIX, '$1').replace(/[^\p{L}\p{N}]|º/gu, '');
   // A symbol such as "#" or "✓" is its own key.
   return key || foldedText;
+}
+
+/** Whether `text` ends with a remark in brackets, as "Year (bought)" does. */
+export function hasBracketedSuffix(text) {
+  return BRACKETED_SUFFIX.test(text);
 }
 
 function toTermKeys(termList = '') {

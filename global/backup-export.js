@@ -1,9 +1,9 @@
 import { writeArchive } from '../backup/archive/write-archive';
 import { MAX_CSV_BYTES, MAX_CSV_ROWS } from '../backup/csv-format';
 import { writeCsv } from '../backup/write-csv';
-import { toIsoDate } from '../catalog/dates';
 import { throwIfAborted, toAppError } from '../catalog/errors';
 import { createTemporaryDirectory, deleteTemporaryDirectory } from '../storage/temporary-files';
+import { getToday } from './clock';
 import { getPuzzles } from './collection';
 import { getServices } from './services';
 import { updateSettings, useSettingsStore } from './settings';
@@ -30,7 +30,7 @@ async function writeFile(files, uri, writeContent) {
 async function createExportFile(kind, { signal, onProgress } = {}, writeContent) {
   const { device } = getServices();
   const { prefix, extension, mimeType } = FILE_TYPES[kind];
-  const fileName = `${prefix}-${toIsoDate(new Date())}.${extension}`;
+  const fileName = `${prefix}-${getToday()}.${extension}`;
   let directory;
   try {
     directory = await createTemporaryDirectory(device);

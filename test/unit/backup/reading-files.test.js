@@ -119,6 +119,24 @@ describe('columns', () => {
     ]);
   });
 
+  test.each([
+    ['Title,Year (bought),Year', ['title', null, 'year']],
+    ['Title,Pieces (missing),Piece count', ['title', null, 'pieceCount']],
+  ])('in %s, the name without a remark wins', async (header, expectedTargets) => {
+    expect(await getColumnTargets(header)).toEqual(expectedTargets);
+  });
+
+  test.each([
+    ['Puzzle;Nombre;Marque\nHéron;500;Loriot', ['title', null, 'manufacturer']],
+    ['Puzzle #,Description,Pieces\n1,Heron,500', [null, null, 'pieceCount']],
+  ])('a column of numbers is not the title in %j', async (content, expectedTargets) => {
+    expect(await getColumnTargets(content)).toEqual(expectedTargets);
+  });
+
+  test('the Spanish "Nombre" is the title', async () => {
+    expect(await getColumnTargets('Nombre;Piezas\nGarza;500')).toEqual(['title', 'pieceCount']);
+  });
+
   test('dashes do not decide what a column holds', async () => {
     const content = 'title,Completed\nHeron,-\nFox,-\nOwl,2024-05-01';
 
