@@ -1,7 +1,21 @@
-import { Appearance, BackHandler, Linking } from 'react-native';
+import { Appearance, AppState, BackHandler, Linking } from 'react-native';
+
+function waitForForeground() {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
 
 export const system = {
-  openSettings: () => Linking.openSettings(),
+  /** Resolves when the user returns. iOS kills the app instead if they change a permission. */
+  async openSettings() {
+    await Linking.openSettings();
+    await waitForForeground();
+  },
 
   /** Calls `listener` instead of Android's default Back action. Returns the unsubscribe function. */
   interceptBack(listener) {
