@@ -12,7 +12,15 @@ import { disk } from './disk';
 
 let mockConnection;
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockConnection }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({
+    ...mockConnection,
+    prepareAsync: async (sql) => ({
+      executeAsync: (parameters) => mockConnection.runAsync(sql, parameters),
+      finalizeAsync: async () => {},
+    }),
+  }),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -89,6 +97,14 @@ export async function killApp() {
   await flushPendingWork();
   await mockConnection.execAsync('ROLLBACK');
   disk.files = files;
+}
+
+/** Remounts the app in the same JavaScript runtime, as Android does when it recreates the activity. */
+export async function recreateActivity() {
+  screen.unmount();
+  await flushPendingWork();
+  render(<Root />);
+  await waitUntilIdle();
 }
 
 export async function pressControl(name, role = 'button') {
