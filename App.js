@@ -12,7 +12,7 @@ import { sortCollection } from './global/collection';
 import { LanguageProvider, useTranslator } from './global/language';
 import { useNativeTheme } from './global/native-theme';
 import { useSettingsStore } from './global/settings';
-import { startApp, useStartupStore } from './global/startup';
+import { resetStartup, startApp, useStartupStore } from './global/startup';
 import { FONT_FILES, ThemeProvider, useTheme } from './global/theme';
 import BrandHeader from './navigation/brand-header';
 import Routes from './routes';
@@ -36,6 +36,7 @@ function AppContent({ device }) {
 
   useEffect(() => {
     startApp(device);
+    return resetStartup;
   }, [device]);
 
   // The splash screen stays until the stored theme is known, so the wrong theme never flashes.

@@ -1,16 +1,24 @@
 import { AppError } from '../catalog/errors';
 import { fetchImage } from '../pictures/fetch-image';
-import { deleteDraft, writeDraft } from '../storage/drafts';
+import { readDraft } from '../storage/drafts';
 import { getPuzzles } from './collection';
+import { runWithDraft } from './drafts';
 import { getServices } from './services';
 
-/** Deletes the image file `name` unless it is null or a puzzle references it once pending writes end. */
+async function isImageReferenced(connection, name) {
+  if (getPuzzles().some((puzzle) => puzzle.imageFile === name)) return true;
+  const draft = await readDraft(connection);
+  return draft?.values.imageFile === name;
+}
+
+/** Deletes the image file `name` unless it is null, or a puzzle or the draft references it. */
 export async function discardImage(name) {
   if (name === null) return;
   const { database, imageStore } = getServices();
-  const isReferenced = await database.runExclusive(() =>
-    getPuzzles().some((puzzle) => puzzle.imageFile === name),
-  );
+  // If the check fails, the file stays until the next start.
+  const isReferenced = await database
+    .runExclusive((connection) => isImageReferenced(connection, name))
+    .catch(() => true);
   if (!isReferenced) await imageStore.deleteImages([name]);
 }
 
@@ -19,28 +27,18 @@ export function downloadImage(url, options) {
   return fetchImage(url, getServices(), options);
 }
 
-/** Never rejects: a draft that remains only reopens the form at the next start. */
-export function discardDraft() {
-  return getServices()
-    .database.runExclusive(deleteDraft)
-    .catch(() => {});
-}
-
 /**
  * Lets the user pick an image from `source` ("gallery" or "camera") and returns its stored file name,
  * or null if they cancel. The editor's `draft` is stored while the picker is open.
  */
 export async function pickImage(source, draft) {
-  const { device, database, imageStore } = getServices();
-  if (!(await device.imagePicker.requestPermission(source)))
-    throw new AppError('permissionDenied', { source });
-  await database.runExclusive((connection) => writeDraft(connection, draft));
-  try {
+  const { device, imageStore } = getServices();
+  const isGranted = await device.imagePicker.requestPermission(source);
+  if (!isGranted) throw new AppError('permissionDenied', { source });
+  return runWithDraft(draft, async () => {
     const uri = await device.imagePicker.pickImage(source);
-    return uri && (await imageStore.importImage(uri));
-  } finally {
-    await discardDraft();
-  }
+    return uri && imageStore.importImage(uri);
+  });
 }
 
 /** Returns the stored file name of an image that was picked while the app was dead, or null. */
@@ -48,4 +46,9 @@ export async function recoverPickedImage() {
   const { device, imageStore } = getServices();
   const uri = await device.imagePicker.getPendingImage();
   return uri && imageStore.importImage(uri);
+}
+
+/** Opens the app's system settings. iOS kills the app when a permission changes, hence the `draft`. */
+export function openPermissionSettings(draft) {
+  return runWithDraft(draft, getServices().device.system.openSettings);
 }

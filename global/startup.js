@@ -12,7 +12,7 @@ import { useSettingsStore } from './settings';
 
 /**
  * `phase` is "opening" until the settings are known, "loading" until the puzzles are, then "ready" or
- * "failed" with `error`. `draft` is the editor form that was open when Android killed the app.
+ * "failed" with `error`. `draft` is the editor form that was open when the system killed the app.
  */
 export const useStartupStore = create(() => ({ phase: 'opening', error: null, draft: null }));
 
@@ -53,4 +53,9 @@ export async function startApp(device) {
   // Images beside a new database mean that the database was lost, so they may be the only copies.
   // A failed cleanup only leaves the files for the next start.
   if (!database.isNew) await imageStore.deleteOrphans(new Set(referencedFiles)).catch(() => {});
+}
+
+/** Forgets the last start. The stores outlive the interface when Android recreates the activity. */
+export function resetStartup() {
+  useStartupStore.setState(useStartupStore.getInitialState());
 }

@@ -1,4 +1,4 @@
-// The editor's form state, stored while a system picker is open because Android may kill the app.
+// The editor's form state, stored while the user is in another app and the system may kill this one.
 
 export async function readDraft(connection) {
   const row = await connection.getFirstAsync('SELECT json FROM editor_draft');

@@ -1,14 +1,8 @@
 import { useTranslator } from '../../global/language';
-import { getServices } from '../../global/services';
-import { showErrorToast } from '../../global/toasts';
 import Button from '../ui/button';
 import Notice from '../ui/notice';
 
-function openSystemSettings() {
-  getServices().device.system.openSettings().catch(showErrorToast);
-}
-
-export default function ImageError({ error }) {
+export default function ImageError({ error, onOpenSettings }) {
   const { t, formatError } = useTranslator();
   if (error.code !== 'permissionDenied') {
     return <Notice tone="error" title={t('image.loadFailed')} message={formatError(error)} />;
@@ -23,7 +17,7 @@ export default function ImageError({ error }) {
       <Button
         variant="outline"
         label={t('editor.permission.openSettings')}
-        onPress={openSystemSettings}
+        onPress={onOpenSettings}
       />
     </Notice>
   );

@@ -19,7 +19,8 @@ export default function ImagePreview({ imageFile, catalogNumber, isLoading }) {
       )}
       {isLoading && (
         <ActivityIndicator
-          aria-label={t('image.loading')}
+          accessible
+          accessibilityLabel={t('image.loading')}
           color={colors.onViewer}
           style={styles.spinner}
         />

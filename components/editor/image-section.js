@@ -46,7 +46,7 @@ function UrlInput({ form, imageInput: { task, fetchTypedUrl } }) {
 
 export default function ImageSection({ form, imageInput, catalogNumber }) {
   const { t } = useTranslator();
-  const { task, pickFrom, removeImage } = imageInput;
+  const { task, pickFrom, removeImage, openSettings } = imageInput;
   const { imageFile, imageUrl } = form.values;
   const [isUrlInputOpen, setIsUrlInputOpen] = useState(imageUrl !== '');
   const disabled = task.isRunning;
@@ -90,7 +90,7 @@ export default function ImageSection({ form, imageInput, catalogNumber }) {
         </View>
       </View>
       {isUrlInputOpen && <UrlInput form={form} imageInput={imageInput} />}
-      {task.error && <ImageError error={task.error} />}
+      {task.error && <ImageError error={task.error} onOpenSettings={openSettings} />}
     </Card>
   );
 }

@@ -24,7 +24,7 @@ function getSavedValues(editedId, prefill) {
 
 /**
  * The form for the puzzle `editedId`, or for a new puzzle that starts from the fields in `prefill`.
- * `draftValues` restores the form that was open when Android killed the app.
+ * `draftValues` restores the form that was open when the system killed the app.
  */
 export default function PuzzleForm({
   editedId,

@@ -1,19 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
 import { parseField } from '../../catalog/fields';
 import { getToday } from '../../global/clock';
+import { discardDraft } from '../../global/drafts';
 import {
-  discardDraft,
   discardImage,
   downloadImage,
+  openPermissionSettings,
   pickImage,
   recoverPickedImage,
 } from '../../global/images';
+import { showErrorToast } from '../../global/toasts';
 import { useTask } from '../ui/use-task';
 
 /** The ways to set the form's image. One `task` tracks whichever of them is running. */
 export function useImageInput({ form, editedId, isRecovered }) {
   const task = useTask();
   const { values, updateValues } = form;
+  const draft = { id: editedId, values };
 
   /** Runs `loadImage` and puts its file in the form. `url` is null for the user's own photo. */
   function setImageFrom(loadImage, url = null) {
@@ -53,7 +56,8 @@ export function useImageInput({ form, editedId, isRecovered }) {
 
   return {
     task,
-    pickFrom: (source) => setImageFrom(() => pickImage(source, { id: editedId, values })),
+    pickFrom: (source) => setImageFrom(() => pickImage(source, draft)),
+    openSettings: () => openPermissionSettings(draft).catch(showErrorToast),
     fetchTypedUrl,
     removeImage,
   };

@@ -50,6 +50,8 @@ export function usePuzzleForm({ editedId, initialValues, fieldFocus }) {
     return {
       ...getTextFieldProps(field),
       enterKeyHint: 'next',
+      // An iOS number pad has no Enter key, and its toolbar button is in English by default.
+      inputAccessoryViewButtonLabel: t('actions.next'),
       submitBehavior: 'submit',
       onSubmitEditing: () => fieldFocus.focusNextField(field),
     };

@@ -51,7 +51,7 @@ export default function MonthBars({ monthCounts }) {
             barWidth={width / 12 - BAR_GAP}
             barBorderRadius={4}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             xAxisThickness={0}
             yAxisThickness={0}
@@ -85,7 +85,7 @@ export default function MonthBars({ monthCounts }) {
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', height: CHART_HEIGHT + 2 * LABEL_HEIGHT, overflow: 'hidden' },
-  chart: { position: 'absolute', top: LABEL_HEIGHT, left: 0, right: 0 },
+  chart: { position: 'absolute', top: LABEL_HEIGHT, left: BAR_GAP / 2, right: 0 },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   label: { width: 40, lineHeight: LABEL_HEIGHT, textAlign: 'center' },
 });

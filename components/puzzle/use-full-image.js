@@ -19,6 +19,8 @@ export function useFullImage(imageFile) {
   const imageProps = {
     uri: getServices().imageStore.getImageUri(imageFile),
     contentFit: 'contain',
+    // Keeps the full resolution for zooming, and the reported size exact.
+    allowDownscaling: false,
     transition: isMotionReduced ? 0 : ANIMATION_DURATION,
     onLoad: ({ source }) => setAspectRatio(source.width / source.height),
     onError: () => setFailedFile(imageFile),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { closeOverlay, useOverlayStore } from '../../global/overlay';
@@ -8,6 +9,8 @@ import { OVERLAY_TITLE_ID } from './overlay-title';
 export default function OverlayHost() {
   const styles = useStyles();
   const element = useOverlayStore((state) => state.element);
+  // The store outlives this component when Android recreates the activity.
+  useEffect(() => closeOverlay, []);
   if (!element) return null;
   return (
     <Modal

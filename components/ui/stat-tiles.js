@@ -42,10 +42,12 @@ function StatTile({ label, value, flexBasis }) {
 export default function StatTiles({ stats }) {
   const { width, fontScale } = useWindowDimensions();
   const fitsOneRow = width / stats.length >= MIN_WINDOW_WIDTH_PER_TILE * fontScale;
+  // Leaves room for the gaps. The tiles then grow to fill the row.
+  const flexBasis = `${85 / (fitsOneRow ? stats.length : 2)}%`;
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
-        <StatTile key={stat.label} {...stat} flexBasis={fitsOneRow ? 0 : '40%'} />
+        <StatTile key={stat.label} {...stat} flexBasis={flexBasis} />
       ))}
     </View>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -53,14 +54,16 @@ const TOAST_CONFIG = {
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={KEYBOARD_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
       animationConfig={{ type: 'timing', duration }}
     />
   );

@@ -38,7 +38,7 @@ export default function ZoomableImage({ puzzle, zoomRef, swipeHandlers, onTap })
     >
       <View style={fitContainer(aspectRatio, windowSize)}>
         {imageProps ? (
-          <StoredImage {...imageProps} label={puzzle.title} allowDownscaling={false} />
+          <StoredImage {...imageProps} label={puzzle.title} />
         ) : (
           <Placeholder catalogNumber={puzzle.catalogNumber} />
         )}

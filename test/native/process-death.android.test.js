@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { expoModules } from '../support/native/expo-modules';
 import { readImageFile, writeImageFile } from '../support/native/image-manipulator';
-import { fillField, killApp, launchApp, pressControl } from '../support/native/phone-app';
+import {
+  fillField,
+  killApp,
+  launchApp,
+  pressControl,
+  recreateActivity,
+} from '../support/native/phone-app';
 
 const { getPendingResultAsync, launchImageLibraryAsync } = expoModules.ExponentImagePicker;
 
@@ -54,4 +60,20 @@ test('a recovered form that was saved does not reopen', async () => {
   await killApp();
   await launchApp();
   expect(screen.getByRole('button', { name: /^Harbour at Dusk,/ })).toBeOnTheScreen();
+});
+
+test('the unsaved photo survives the activity being recreated behind the picker', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce(createPickerResult('unsaved'));
+  await pressControl('From gallery');
+  launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  await pressControl('From gallery');
+  await recreateActivity();
+  expect(await readPreviewImage()).toMatchObject({ label: 'unsaved' });
+});
+
+test('a dialog does not outlive its screen when the activity is recreated', async () => {
+  await pressControl('Cancel');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  await recreateActivity();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
 });
