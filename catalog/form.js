@@ -3,6 +3,9 @@ import { isCompletedBeforeStarted, parseField, TEXT_INPUT_FIELDS } from './field
 import { findNumberConflict } from './numbering';
 import { EMPTY_PUZZLE, NO_IMAGE } from './puzzle';
 
+// The fields of a group constrain each other, so they are always saved together.
+const DEPENDENT_FIELDS = [['status', 'startedAt', 'completedAt'], Object.keys(NO_IMAGE)];
+
 /**
  * Returns the editor's values for the puzzle fields in `fields`. `imageUrl` is the typed text, while
  * `imageFileUrl` is the URL that `imageFile` was downloaded from, or null for the user's own photo.
@@ -38,13 +41,17 @@ export function toPuzzleFields(values, today) {
   return { ...fields, status, startedAt, completedAt, ...getImageFields(values, fields.imageUrl) };
 }
 
-/** Like toPuzzleFields, but omits an unedited image, which a download may have set in the meantime. */
-export function toPuzzlePatch(values, initialValues, today) {
+/**
+ * Returns only the puzzle fields that differ from `baselineValues`, so that saving does not revert
+ * an Undo or a download that happened while the editor was open.
+ */
+export function toPuzzlePatch(values, baselineValues, today) {
   const fields = toPuzzleFields(values, today);
-  const { imageSource, imageUrl, imageFile, ...otherFields } = fields;
-  const isImageEdited =
-    values.imageFile !== initialValues.imageFile || values.imageUrl !== initialValues.imageUrl;
-  return isImageEdited ? fields : otherFields;
+  const baselineFields = toPuzzleFields(baselineValues, today);
+  const editedFields = Object.keys(fields)
+    .filter((field) => fields[field] !== baselineFields[field])
+    .flatMap((field) => DEPENDENT_FIELDS.find((group) => group.includes(field)) ?? field);
+  return Object.fromEntries(editedFields.map((field) => [field, fields[field]]));
 }
 
 /** Returns the fields of `puzzle` that the next box on the same shelf is likely to share. */

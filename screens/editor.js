@@ -17,7 +17,7 @@ export default function Editor({ route }) {
       <PuzzleForm
         key={previousPuzzle.id}
         prefill={getSharedFields(previousPuzzle)}
-        isTitleAutoFocused
+        isFollowUp
         onAddAnother={startNextPuzzle}
       />
     );

@@ -27,6 +27,7 @@ function UrlInput({ form, imageInput: { task, fetchTypedUrl } }) {
         enterKeyHint="go"
         placeholder="https://"
         readOnly={task.isRunning}
+        onChange={task.clearError}
         onSubmitEditing={fetchTypedUrl}
       />
       {task.isRunning ? (

@@ -5,10 +5,10 @@ import DuplicateHint from './duplicate-hint';
 import PieceCountChips from './piece-count-chips';
 import StatusFields from './status-fields';
 
-/** Every field below the image section. `savedValues` is what the form holds when it is unedited. */
-export default function PuzzleFields({ form, savedValues, editedId, isTitleAutoFocused }) {
+/** Every field below the image section. `baselineValues` is what the form holds when it is unedited. */
+export default function PuzzleFields({ form, baselineValues, editedId, isTitleAutoFocused }) {
   const { values, updateValues, getLineFieldProps, getTextFieldProps } = form;
-  const isTitleNew = !editedId || values.title !== savedValues.title;
+  const isTitleNew = !editedId || values.title !== baselineValues.title;
   return (
     <>
       <TextField
@@ -26,7 +26,7 @@ export default function PuzzleFields({ form, savedValues, editedId, isTitleAutoF
         value={values.pieceCount}
         onChange={(pieceCount) => updateValues({ pieceCount })}
       />
-      <StatusFields form={form} savedValues={savedValues} />
+      <StatusFields form={form} />
       <NameField field="manufacturer" {...getLineFieldProps('manufacturer')} />
       <WrappingRow minChildWidth={130} gap={12}>
         <TextField

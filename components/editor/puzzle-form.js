@@ -6,6 +6,7 @@ import { getPuzzle, getPuzzles } from '../../global/collection';
 import { useTranslator } from '../../global/language';
 import Button from '../ui/button';
 import Notice from '../ui/notice';
+import { useCooldown } from '../ui/use-cooldown';
 import WrappingRow from '../ui/wrapping-row';
 import FormScreen from './form-screen';
 import ImageSection from './image-section';
@@ -16,7 +17,7 @@ import { useImageInput } from './use-image-input';
 import { usePuzzleForm } from './use-puzzle-form';
 import { useSave } from './use-save';
 
-function getSavedValues(editedId, prefill) {
+function getBaselineValues(editedId, prefill) {
   return toFormValues(
     editedId ? getPuzzle(editedId) : { ...prefill, catalogNumber: getNextFreeNumber(getPuzzles()) },
   );
@@ -25,25 +26,24 @@ function getSavedValues(editedId, prefill) {
 /**
  * The form for the puzzle `editedId`, or for a new puzzle that starts from the fields in `prefill`.
  * `draftValues` restores the form that was open when the system killed the app.
+ * `isFollowUp` marks a form that "Save and add another" opened.
  */
-export default function PuzzleForm({
-  editedId,
-  prefill,
-  draftValues,
-  isTitleAutoFocused,
-  onAddAnother,
-}) {
+export default function PuzzleForm({ editedId, prefill, draftValues, isFollowUp, onAddAnother }) {
   const { t, formatError } = useTranslator();
   const navigation = useNavigation();
-  const [savedValues] = useState(() => getSavedValues(editedId, prefill));
+  const [baselineValues] = useState(() => getBaselineValues(editedId, prefill));
   const [savedPuzzle, setSavedPuzzle] = useState(null);
   const { scrollViewRef, contentRef, ...fieldFocus } = useFieldFocus();
-  const form = usePuzzleForm({ editedId, initialValues: draftValues ?? savedValues, fieldFocus });
+  const form = usePuzzleForm({
+    editedId,
+    initialValues: draftValues ?? baselineValues,
+    fieldFocus,
+  });
   const imageInput = useImageInput({ form, editedId, isRecovered: Boolean(draftValues) });
-  const { save, error } = useSave({ form, savedValues, editedId });
+  const { savePuzzle, error } = useSave({ form, baselineValues, editedId });
 
-  const isEdited = Object.keys(savedValues).some(
-    (field) => form.values[field] !== savedValues[field],
+  const isEdited = Object.keys(baselineValues).some(
+    (field) => form.values[field] !== baselineValues[field],
   );
   useDiscardGuard(isEdited && !savedPuzzle);
   // The guard uses its last rendered flag, so leaving has to wait for the render after the save.
@@ -51,7 +51,8 @@ export default function PuzzleForm({
     if (savedPuzzle) navigation.popTo('Detail', { id: savedPuzzle.id });
   }, [navigation, savedPuzzle]);
 
-  const isImageLoading = imageInput.task.isRunning;
+  const [isCoolingDown] = useCooldown(isFollowUp);
+  const isSaveDisabled = isCoolingDown || imageInput.task.isRunning;
   const footer = (
     <>
       {error && <Notice tone="error" title={t('editor.saveFailed')} message={formatError(error)} />}
@@ -60,14 +61,14 @@ export default function PuzzleForm({
           <Button
             variant="secondary"
             label={t('editor.saveAndAdd')}
-            disabled={isImageLoading}
-            onPress={() => save(onAddAnother)}
+            disabled={isSaveDisabled}
+            onPress={() => savePuzzle(onAddAnother)}
           />
         )}
         <Button
           label={t('actions.save')}
-          disabled={isImageLoading}
-          onPress={() => save(setSavedPuzzle)}
+          disabled={isSaveDisabled}
+          onPress={() => savePuzzle(setSavedPuzzle)}
         />
       </WrappingRow>
     </>
@@ -83,13 +84,13 @@ export default function PuzzleForm({
       <ImageSection
         form={form}
         imageInput={imageInput}
-        catalogNumber={Number(savedValues.catalogNumber)}
+        catalogNumber={Number(baselineValues.catalogNumber)}
       />
       <PuzzleFields
         form={form}
-        savedValues={savedValues}
+        baselineValues={baselineValues}
         editedId={editedId}
-        isTitleAutoFocused={isTitleAutoFocused}
+        isTitleAutoFocused={isFollowUp}
       />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { getStatusFields, STATUSES } from '../../catalog/status';
 import { getToday } from '../../global/clock';
 import { useTranslator } from '../../global/language';
@@ -6,20 +7,23 @@ import SegmentedControl from '../ui/segmented-control';
 import WrappingRow from '../ui/wrapping-row';
 import DateField from './date-field';
 
-export default function StatusFields({ form, savedValues }) {
+export default function StatusFields({ form }) {
   const { t } = useTranslator();
   const { values } = form;
   // An imported puzzle can have a date that its status does not call for.
   const hasStartField = values.status !== 'not_started' || values.startedAt !== null;
   const hasCompletionField = values.status === 'completed' || values.completedAt !== null;
 
+  // A status change starts from the last dates that the user saved or picked, not from those that
+  // another status change set, so an accidental tap on a status loses nothing.
+  const [confirmedValues, setConfirmedValues] = useState(values);
+
   function setStatus(status) {
-    // Returning to the saved status restores the saved dates, so a stray tap loses nothing.
-    const source = status === savedValues.status && status !== values.status ? savedValues : values;
-    form.updateValues(getStatusFields(source, status, getToday()));
+    form.updateValues(getStatusFields(confirmedValues, status, getToday()));
   }
 
   function setDate(field, date) {
+    setConfirmedValues({ ...values, [field]: date });
     form.setFieldTouched('completedAt', true, false);
     form.updateValues({ [field]: date });
   }

@@ -8,8 +8,8 @@ import { addPuzzle, editPuzzles } from '../../global/puzzle-edits';
 import ConfirmDialog from '../ui/confirm-dialog';
 import { useTask } from '../ui/use-task';
 
-/** Returns `save(onSaved)`, which validates and stores the form, and the `error` of a failed save. */
-export function useSave({ form, savedValues, editedId }) {
+/** Returns `savePuzzle(onSaved)`, which validates and stores the form, and the `error` of a failed save. */
+export function useSave({ form, baselineValues, editedId }) {
   const { t } = useTranslator();
   const task = useTask('saveFailed');
   // The form stays on screen during the closing animation, where a second tap must not save again.
@@ -18,11 +18,11 @@ export function useSave({ form, savedValues, editedId }) {
 
   async function storePuzzle() {
     if (!editedId) return addPuzzle(toPuzzleFields(values, getToday()));
-    await editPuzzles([editedId], () => toPuzzlePatch(values, savedValues, getToday()));
+    await editPuzzles([editedId], () => toPuzzlePatch(values, baselineValues, getToday()));
     return getPuzzle(editedId);
   }
 
-  function save(onSaved, { mayDropImage = false } = {}) {
+  function savePuzzle(onSaved, { mayDropImage = false } = {}) {
     return task.run(async () => {
       if (isSavedRef.current || !(await form.validateForSave())) return;
       // An address that was typed but not fetched replaces the image that the form still shows.
@@ -35,7 +35,7 @@ export function useSave({ form, savedValues, editedId }) {
             message={t('editor.replaceImage.message')}
             confirmLabel={t('editor.replaceImage.confirm')}
             cancelLabel={t('editor.keepEditing')}
-            onConfirm={() => save(onSaved, { mayDropImage: true })}
+            onConfirm={() => savePuzzle(onSaved, { mayDropImage: true })}
           />,
         );
         return;
@@ -46,5 +46,5 @@ export function useSave({ form, savedValues, editedId }) {
     });
   }
 
-  return { save, error: task.error };
+  return { savePuzzle, error: task.error };
 }

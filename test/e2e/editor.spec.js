@@ -172,7 +172,14 @@ test.describe('the dates of a completed puzzle', () => {
     ]);
   });
 
-  test('survive a stray tap on another status', async ({ app }) => {
+  test('keep the start when it is resumed by way of another status', async ({ app }) => {
+    await app.selectOption('Not started');
+    await app.selectOption('In progress');
+    await app.savePuzzle();
+    expect(await app.readPuzzles()).toMatchObject([{ startedAt: '2024-02-01', completedAt: null }]);
+  });
+
+  test('survive an accidental tap on another status', async ({ app }) => {
     await app.selectOption('Not started');
     await app.selectOption('Completed');
     await app.savePuzzle();

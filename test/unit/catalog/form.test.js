@@ -93,9 +93,11 @@ describe('saving', () => {
     );
   });
 
-  test('editing the title does not overwrite a picture that arrived meanwhile', () => {
-    expect(
-      toPuzzlePatch({ ...STORED_VALUES, title: 'New Mill' }, STORED_VALUES, TODAY),
-    ).not.toHaveProperty('imageFile');
+  test('editing the title does not overwrite a picture or status that changed meanwhile', () => {
+    expect(toPuzzlePatch({ ...STORED_VALUES, title: 'New Mill' }, STORED_VALUES, TODAY)).toEqual({ title: 'New Mill' });
+  });
+
+  test('an edited date is saved with the status and date that it was checked against', () => {
+    expect(toPuzzlePatch({ ...STORED_VALUES, startedAt: null }, STORED_VALUES, TODAY)).toEqual({ status: 'completed', startedAt: null, completedAt: '2024-02-20' });
   });
 });
