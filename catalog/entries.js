@@ -1,11 +1,11 @@
-import { foldText, getNameKey } from './text';
+import { foldText, getNameKey, removeSeparators } from './text';
 
 /**
  * Wraps each puzzle in an entry: the record plus the keys that search, filtering and grouping
  * compare. The keys are computed once per record instead of once per key press.
  */
 export function createEntries(puzzles) {
-  // Series, manufacturers and box numbers repeat, so each distinct value is converted once.
+  // Series and manufacturers repeat, so each distinct value is converted once.
   const keysByName = new Map([[null, { key: null, folded: '' }]]);
   function getKeys(name) {
     if (!keysByName.has(name))
@@ -20,7 +20,7 @@ export function createEntries(puzzles) {
     return {
       puzzle,
       foldedTitle,
-      foldedBoxNumber: getKeys(puzzle.boxNumber).folded,
+      boxNumberKey: puzzle.boxNumber && removeSeparators(foldText(puzzle.boxNumber)),
       searchText: [foldedTitle, series.folded, manufacturer.folded].join('\n'),
       nameKeys: { series: series.key, manufacturer: manufacturer.key },
     };

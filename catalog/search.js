@@ -1,4 +1,7 @@
-import { foldText, normalizeText } from './text';
+import { foldText, normalizeText, removeSeparators } from './text';
+
+// "#12", or a word without the punctuation around it.
+const TERM_PATTERN = /#\d+|[^\s\p{P}]+/gu;
 
 function parseTerm(word) {
   return { word, catalogNumber: /^#\d+$/.test(word) ? Number(word.slice(1)) : null };
@@ -14,13 +17,11 @@ function matchesTerm(entry, { word, catalogNumber }) {
  */
 export function searchEntries(entries, query) {
   const foldedQuery = foldText(normalizeText(query));
-  const terms = foldedQuery
-    .split(/[\s,]+/)
-    .filter(Boolean)
-    .map(parseTerm);
+  const terms = (foldedQuery.match(TERM_PATTERN) ?? []).map(parseTerm);
   if (terms.length === 0) return entries;
+  const boxNumberKey = removeSeparators(foldedQuery);
   return entries.filter(
     (entry) =>
-      terms.every((term) => matchesTerm(entry, term)) || entry.foldedBoxNumber === foldedQuery,
+      terms.every((term) => matchesTerm(entry, term)) || entry.boxNumberKey === boxNumberKey,
   );
 }

@@ -3,6 +3,7 @@ import { foldText, normalizeText } from './text';
 
 export const MAX_SUGGESTIONS = 8;
 const MIN_TITLE_LENGTH = 3;
+const MIN_PREFIX_LENGTH = 10;
 const MIN_TITLE_OVERLAP = 0.6;
 
 /** Returns the distinct values of `field` ("series" or "manufacturer"), most used first. */
@@ -21,7 +22,7 @@ export function suggestNames(names, input) {
     .map(({ name }) => name);
 }
 
-/** Returns the share of the longer text that the shorter one covers, or 0 if it is not a part of it. */
+/** Returns the fraction of the longer text that the shorter one covers, or 0 if it is not a part of it. */
 function measureOverlap(a, b) {
   if (a.length > b.length) return measureOverlap(b, a);
   return b.includes(a) ? a.length / b.length : 0;
@@ -31,11 +32,13 @@ function measureOverlap(a, b) {
 export function findLikelyDuplicate(entries, title, excludedId) {
   const foldedTitle = foldText(normalizeText(title));
   if (foldedTitle.length < MIN_TITLE_LENGTH) return null;
-  let bestMatch = { puzzle: null, overlap: MIN_TITLE_OVERLAP };
+  const isPrefixSignificant = foldedTitle.length >= MIN_PREFIX_LENGTH;
+  let bestMatch = { puzzle: null, overlap: 0 };
   for (const entry of entries) {
     const overlap = measureOverlap(foldedTitle, entry.foldedTitle);
-    if (overlap > bestMatch.overlap && entry.puzzle.id !== excludedId)
-      bestMatch = { puzzle: entry.puzzle, overlap };
+    if (overlap <= bestMatch.overlap || entry.puzzle.id === excludedId) continue;
+    const isPrefix = isPrefixSignificant && entry.foldedTitle.startsWith(foldedTitle);
+    if (isPrefix || overlap > MIN_TITLE_OVERLAP) bestMatch = { puzzle: entry.puzzle, overlap };
   }
   return bestMatch.puzzle;
 }

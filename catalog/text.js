@@ -30,6 +30,11 @@ export function foldText(text) {
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter]);
 }
 
+/** Returns `text` without spaces and punctuation, so that "b-07" and "b 07" are both "b07". */
+export function removeSeparators(text) {
+  return text.replace(/[\s\p{P}]/gu, '');
+}
+
 /** Returns the key under which series or manufacturer names that differ only in case are equal. */
 export function getNameKey(name) {
   return name === null ? null : name.toLowerCase();

@@ -27,11 +27,13 @@ describe('the duplicate hint', () => {
     { title: 'The Great Wave' },
     { title: 'Venice II' },
     { title: 'Venice' },
+{ title: 'Balloons over the Valley' },
   ]);
 
   test.each([
     ['prefers the same title', 'venice', 3],
     ['tolerates a missing article', 'Great Wave', 1],
+    ['appears before a long title is typed out', 'Balloons over', 4],
     ['ignores a single shared word', 'Wave', undefined],
     ['ignores the first letters typed', 'Ve', undefined],
   ])('%s', (_, title, expectedNumber) => {
