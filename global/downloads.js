@@ -7,6 +7,8 @@ import { discardImage, downloadImage } from './images';
 /** Progress of the background downloads. `totalCount` is 0 while none are running. */
 export const useDownloadStore = create(() => ({ settledCount: 0, totalCount: 0 }));
 
+// The puzzles of the running or paused downloads.
+const requestedIds = new Set();
 let activeRun = null;
 
 /**
@@ -27,13 +29,10 @@ export async function downloadPuzzleImage(puzzle, options) {
   }
 }
 
-async function runPendingDownloads(requestedIds, signal) {
-  const pendingIds = new Set(
-    getPuzzles()
-      .filter(isDownloadPending)
-      .map((puzzle) => puzzle.id),
-  );
-  const ids = requestedIds.filter((id) => pendingIds.has(id));
+async function runPendingDownloads(signal) {
+  const ids = getPuzzles()
+    .filter((puzzle) => requestedIds.has(puzzle.id) && isDownloadPending(puzzle))
+    .map((puzzle) => puzzle.id);
 
   async function downloadIfPending(id) {
     const puzzle = getPuzzle(id);
@@ -46,22 +45,29 @@ async function runPendingDownloads(requestedIds, signal) {
     onProgress: (settledCount) => useDownloadStore.setState({ settledCount }),
   });
   useDownloadStore.setState({ totalCount: 0 });
+  if (!signal.aborted) requestedIds.clear();
   return failedCount;
 }
 
-/** Resolves once no background download can change the collection any more. */
-export async function stopDownloads() {
+/** Resolves once no download can change the collection. The next startDownloads resumes them. */
+export async function pauseDownloads() {
   activeRun?.controller.abort();
   await activeRun?.completion;
 }
 
+export function stopDownloads() {
+  requestedIds.clear();
+  return pauseDownloads();
+}
+
 /**
- * Downloads the pending images of the puzzles in `ids`, replacing any earlier run.
+ * Downloads the pending images of the puzzles in `ids`, along with any running or paused ones.
  * Resolves to the number of failures.
  */
 export function startDownloads(ids) {
+  for (const id of ids) requestedIds.add(id);
   const controller = new AbortController();
-  const completion = stopDownloads().then(() => runPendingDownloads(ids, controller.signal));
+  const completion = pauseDownloads().then(() => runPendingDownloads(controller.signal));
   activeRun = { controller, completion };
   return completion;
 }

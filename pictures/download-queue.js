@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 const CONCURRENCY = 3;
 
 /**
@@ -5,24 +7,21 @@ const CONCURRENCY = 3;
  * A failure does not stop the queue. Resolves to the number of failures that preceded the abort.
  */
 export async function runDownloadQueue(items, downloadItem, { signal, onProgress }) {
-  let nextIndex = 0;
+  const enqueueDownload = pLimit(CONCURRENCY);
   let settledCount = 0;
   let failedCount = 0;
 
-  async function runWorker() {
-    while (nextIndex < items.length && !signal.aborted) {
-      const item = items[nextIndex];
-      nextIndex += 1;
-      try {
-        await downloadItem(item);
-      } catch {
-        if (!signal.aborted) failedCount += 1;
-      }
-      settledCount += 1;
-      onProgress(settledCount);
+  async function processItem(item) {
+    if (signal.aborted) return;
+    try {
+      await downloadItem(item);
+    } catch {
+      if (!signal.aborted) failedCount += 1;
     }
+    settledCount += 1;
+    onProgress(settledCount);
   }
 
-  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
+  await Promise.all(items.map((item) => enqueueDownload(processItem, item)));
   return failedCount;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { resumeDownloads } from '../components/backup/download-images';
 import TaskList from '../components/backup/task-list';
 import ImportPreview from '../components/import/import-preview';
 import ImportSummary from '../components/import/import-summary';
@@ -13,8 +14,10 @@ export default function Backup({ route }) {
   const [appliedPlan, setAppliedPlan] = useState(null);
 
   useEffect(() => {
+    if (!source) return undefined;
     return () => {
-      if (source) closeImportFile(source);
+      closeImportFile(source);
+      resumeDownloads();
     };
   }, [source]);
 

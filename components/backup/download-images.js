@@ -6,3 +6,7 @@ export async function downloadImages(puzzles) {
   const failedCount = await startDownloads(puzzles.map((puzzle) => puzzle.id));
   if (failedCount > 0) showToast('backup.missing.failed', { count: failedCount });
 }
+
+export function resumeDownloads() {
+  return downloadImages([]);
+}

@@ -1,5 +1,5 @@
 import { pickImportFile } from '../../global/backup-import';
-import { stopDownloads } from '../../global/downloads';
+import { pauseDownloads } from '../../global/downloads';
 import { useTranslator } from '../../global/language';
 import Button from '../ui/button';
 import Notice from '../ui/notice';
@@ -15,7 +15,7 @@ export default function ImportCard({ buttonVariant, onOpened }) {
     const source = await pickImportFile(options);
     if (!source) return;
     // A download that finished during the preview would make its plan stale.
-    await stopDownloads();
+    await pauseDownloads();
     onOpened(source);
   }
 

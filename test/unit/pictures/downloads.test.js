@@ -1,6 +1,7 @@
 import { getPuzzles } from '../../../global/collection';
 import {
   downloadPuzzleImage,
+  pauseDownloads,
   startDownloads,
   stopDownloads,
   useDownloadStore,
@@ -80,6 +81,16 @@ describe('background downloads', () => {
     const [{ updatedAt }] = getPuzzles();
     await startDownloads(ids);
     expect(getPuzzles()).toMatchObject([{ updatedAt, imageFile: expect.any(String) }]);
+  });
+
+  test('that were paused for an import preview continue afterwards', async () => {
+    startDownloads(await startAppWithUrls(['/image']));
+    await pauseDownloads();
+    expect(getPuzzles()).toMatchObject([{ imageFile: null }]);
+
+    await startDownloads([]);
+
+    expect(getPuzzles()).toMatchObject([{ imageFile: expect.any(String) }]);
   });
 
   test('run three at a time and start no more after Stop', async () => {
