@@ -13,7 +13,7 @@ export const PIECE_RANGES = [
 /** `pieceRange` is one of PIECE_RANGES. `series` and `manufacturer` are names in any letter case. */
 export const NO_FILTERS = { status: null, pieceRange: null, series: null, manufacturer: null };
 
-export function isInPieceRange(pieceCount, { min, max }) {
+function isInPieceRange(pieceCount, { min, max }) {
   return pieceCount !== null && pieceCount >= min && pieceCount <= max;
 }
 

@@ -23,31 +23,22 @@ export function groupByName(entries, field) {
   });
 }
 
-/** Returns the result of groupByName in the alphabetical order of `locale`. */
-export function groupByNameSorted(entries, field, locale) {
+function groupBySeries(entries, locale) {
   const collator = getCollator(locale);
-  return groupByName(entries, field).sort((a, b) => collator.compare(a.name, b.name));
+  const groups = groupByName(entries, 'series').sort((a, b) => collator.compare(a.name, b.name));
+  const entriesWithoutSeries = entries.filter(({ puzzle }) => puzzle.series === null);
+  if (entriesWithoutSeries.length > 0)
+    groups.push({ key: 'no-series', name: null, entries: entriesWithoutSeries });
+  return groups;
 }
 
-const GROUP_BUILDERS = {
-  none: (entries) => [{ key: 'all', entries }],
-  status: (entries) =>
-    STATUSES.map((status) => ({
-      key: status,
-      status,
-      entries: filterEntries(entries, { status }),
-    })),
-  series: (entries, locale) => [
-    ...groupByNameSorted(entries, 'series', locale),
-    {
-      key: 'no-series',
-      name: null,
-      entries: entries.filter(({ puzzle }) => puzzle.series === null),
-    },
-  ],
-};
-
-/** Splits `entries` into the non-empty groups of `groupKey`, keeping their order in each group. */
+/** Splits `entries` into the groups of `groupKey`, keeping their order within each group. */
 export function groupEntries(entries, groupKey, locale) {
-  return GROUP_BUILDERS[groupKey](entries, locale).filter((group) => group.entries.length > 0);
+  if (groupKey === 'none') return [{ key: 'all', entries }];
+  if (groupKey === 'series') return groupBySeries(entries, locale);
+  return STATUSES.map((status) => ({
+    key: status,
+    status,
+    entries: filterEntries(entries, { status }),
+  }));
 }

@@ -18,7 +18,7 @@ export function getStatusFields(puzzle, status, today) {
   return { status, startedAt: hasValidStart ? startedAt : today, completedAt: today };
 }
 
-/** Returns the days that `puzzle` took or has been in progress, or null if its dates do not tell. */
+/** Returns the days that `puzzle` took or has been in progress, or null if a date is missing. */
 export function getDurationInDays({ status, startedAt, completedAt }, today) {
   const endDate = { not_started: null, in_progress: today, completed: completedAt }[status];
   if (startedAt === null || endDate === null || endDate < startedAt) return null;

@@ -14,13 +14,24 @@ export const useBrowsingStore = create(() => ({
   collapsedGroups: {},
 }));
 
+/** Whether a search or a filter is active. */
+export function useIsFiltered() {
+  return useBrowsingStore(
+    ({ query, filters }) => query !== '' || Object.values(filters).some(Boolean),
+  );
+}
+
+// A new search or filter expands every group, so that no match is hidden.
+
 export function setQuery(query) {
-  // A match must not be hidden in a group that was collapsed before the search.
   useBrowsingStore.setState({ query, collapsedGroups: {} });
 }
 
 export function updateFilters(patch) {
-  useBrowsingStore.setState(({ filters }) => ({ filters: { ...filters, ...patch } }));
+  useBrowsingStore.setState(({ filters }) => ({
+    filters: { ...filters, ...patch },
+    collapsedGroups: {},
+  }));
 }
 
 /** Clears the search text and every filter other than those in `filters`. */
@@ -47,16 +58,18 @@ export function useVisibleCollection() {
   const query = useBrowsingStore((state) => state.query);
   const filters = useBrowsingStore((state) => state.filters);
   const groupKey = useSettingsStore((settings) => settings.groupKey);
+  const isFiltered = useIsFiltered();
   const { locale } = useTranslator();
 
   return useMemo(() => {
     const { status, ...otherFilters } = filters;
     const matches = filterEntries(searchEntries(allEntries, query), otherFilters);
     const entries = filterEntries(matches, { status });
+    const groups = groupEntries(entries, groupKey, locale);
     return {
       entries,
-      groups: groupEntries(entries, groupKey, locale),
+      groups: isFiltered ? groups.filter((group) => group.entries.length > 0) : groups,
       statusCounts: countByStatus(matches),
     };
-  }, [allEntries, query, filters, groupKey, locale]);
+  }, [allEntries, query, filters, isFiltered, groupKey, locale]);
 }

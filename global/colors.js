@@ -3,7 +3,6 @@ const FIXED_COLORS = {
   viewerBackground: '#000000',
   viewerControl: '#1e232dd9',
   onViewer: '#ffffff',
-  switchThumb: '#ffffff',
   onLogo: '#ffffff',
   logo: '#fa4447',
   onPlaceholder: '#ffffffd9',

@@ -8,11 +8,11 @@ export function discardDraft() {
     .catch(() => {});
 }
 
-/** Keeps the editor's `draft` stored during `work`, which leaves the app and may get it killed. */
-export async function runWithDraft(draft, work) {
+/** Keeps the editor's `draft` stored during `task`, which leaves the app and may get it killed. */
+export async function runWithDraft(draft, task) {
   await getServices().database.runExclusive((connection) => writeDraft(connection, draft));
   try {
-    return await work();
+    return await task();
   } finally {
     await discardDraft();
   }

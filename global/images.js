@@ -41,7 +41,7 @@ export async function pickImage(source, draft) {
   });
 }
 
-/** Returns the stored file name of an image that was picked while the app was dead, or null. */
+/** Returns the stored file name of an image that was picked after the app was killed, or null. */
 export async function recoverPickedImage() {
   const { device, imageStore } = getServices();
   const uri = await device.imagePicker.getPendingImage();

@@ -55,7 +55,7 @@ export async function startApp(device) {
   if (!database.isNew) await imageStore.deleteOrphans(new Set(referencedFiles)).catch(() => {});
 }
 
-/** Forgets the last start. The stores outlive the interface when Android recreates the activity. */
+/** Resets the phase. The stores outlive the interface when Android recreates the activity. */
 export function resetStartup() {
   useStartupStore.setState(useStartupStore.getInitialState());
 }

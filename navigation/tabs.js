@@ -1,4 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import HeaderActions from '../components/collection/header-actions';
 import SelectionBar from '../components/collection/selection-bar';
@@ -12,7 +13,8 @@ import Settings from '../screens/settings';
 import BrandHeader from './brand-header';
 
 const Tab = createBottomTabNavigator();
-const TAB_BAR_HEIGHT = 60;
+// A phone in landscape has little height to spare.
+const MIN_HEIGHT_FOR_TALL_BAR = 500;
 
 function getTabOptions(title, icon) {
   return {
@@ -55,12 +57,14 @@ function TabBar(props) {
 export default function Tabs() {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_BAR;
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelPosition: isTall ? 'below-icon' : 'beside-icon',
+        tabBarIconStyle: { marginHorizontal: 6 },
+        tabBarStyle: { height: (isTall ? 60 : 46) + insets.bottom },
       }}
     >
       <Tab.Screen

@@ -21,7 +21,7 @@ export default function Viewer({ route, navigation }) {
     navigation.dispatch({ ...CommonActions.setParams({ id: puzzle.id }), source: detailRouteKey });
   }, [navigation, detailRouteKey, puzzle.id]);
 
-  const close = () => navigation.goBack();
+  const closeViewer = () => navigation.goBack();
   const zoomBy = (factor) => zoomRef.current.zoom(zoomRef.current.getState().scale * factor);
 
   return (
@@ -31,7 +31,7 @@ export default function Viewer({ route, navigation }) {
         key={puzzle.id}
         puzzle={puzzle}
         zoomRef={zoomRef}
-        swipeHandlers={{ left: () => stepBy(1), right: () => stepBy(-1), down: close }}
+        swipeHandlers={{ left: () => stepBy(1), right: () => stepBy(-1), down: closeViewer }}
         onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
       />
       {areControlsVisible && (
@@ -41,7 +41,7 @@ export default function Viewer({ route, navigation }) {
           count={count}
           onStep={stepBy}
           onZoom={zoomBy}
-          onClose={close}
+          onClose={closeViewer}
         />
       )}
     </View>

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { resetBrowsing } from '../../global/browsing';
 import { useTranslator } from '../../global/language';
 import Button from '../ui/button';
 import EmptyState from '../ui/empty-state';
@@ -9,6 +11,8 @@ export default function EmptyCollection() {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  // A search from before the last deletion would hide the next puzzle that is added.
+  useEffect(() => resetBrowsing(), []);
   return (
     <EmptyState
       illustration={<ShelfIllustration height={height / 4} />}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useBrowsingStore } from '../../global/browsing';
+import { useBrowsingStore, useIsFiltered } from '../../global/browsing';
 import { useTranslator } from '../../global/language';
 import { createThemedStyles, GUTTER, TOUCH_TARGET } from '../../global/theme';
 import { formatCompletion } from '../puzzle/labels';
@@ -7,15 +7,20 @@ import Icon from '../ui/icon';
 import Text from '../ui/text';
 import Touchable from '../ui/touchable';
 
-function describeGroup({ t, formatNumber }, { status, name, entries }) {
-  if (status) return { title: t(`status.${status}`), summary: formatNumber(entries.length) };
-  return { title: name ?? t('collection.noSeries'), summary: formatCompletion(t, entries) };
+function describeGroup({ t, formatNumber }, { status, name, entries }, isFiltered) {
+  const count = formatNumber(entries.length);
+  if (status) return { title: t(`status.${status}`), summary: count };
+  // A filtered group is only part of its series, so its progress would be misleading.
+  return {
+    title: name ?? t('collection.noSeries'),
+    summary: isFiltered ? count : formatCompletion(t, entries),
+  };
 }
 
 /** `isStickyCopy` marks the duplicate that the list pins to its top, which screen readers skip. */
 export default function GroupHeader({ group, isStickyCopy, onToggle }) {
   const styles = useStyles();
-  const { title, summary } = describeGroup(useTranslator(), group);
+  const { title, summary } = describeGroup(useTranslator(), group, useIsFiltered());
   const isCollapsed = useBrowsingStore((state) => Boolean(state.collapsedGroups[group.key]));
   return (
     <View aria-hidden={isStickyCopy} style={styles.background}>

@@ -4,6 +4,7 @@ import { searchEntries } from '../../catalog/search';
 import { resetBrowsing, updateFilters, useBrowsingStore } from '../../global/browsing';
 import { useEntries } from '../../global/collection';
 import { useTranslator } from '../../global/language';
+import { useIsSelecting } from '../../global/selection';
 import Button from '../ui/button';
 import EmptyState from '../ui/empty-state';
 
@@ -15,7 +16,8 @@ export default function NoMatches() {
   const hasFilters = useBrowsingStore((state) => Object.values(state.filters).some(Boolean));
   // A forgotten filter must not make a collector in a shop believe that they do not own a puzzle.
   const hiddenCount = hasFilters && title !== '' ? searchEntries(entries, title).length : 0;
-  const canAddTitle = hiddenCount === 0 && title !== '' && !title.startsWith('#');
+  const isSelecting = useIsSelecting();
+  const canAddTitle = !isSelecting && hiddenCount === 0 && title !== '' && !title.startsWith('#');
 
   return (
     <EmptyState

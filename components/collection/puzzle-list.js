@@ -9,7 +9,7 @@ import GroupHeader from './group-header';
 import { buildListRows, getColumnCount } from './list-rows';
 import PuzzleCard from './puzzle-card';
 
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function getRowType(row) {
   return row.type;
@@ -65,7 +65,7 @@ export default function PuzzleList({ groups }) {
       renderItem={renderRow}
       getItemType={getRowType}
       stickyHeaderIndices={headerIndices}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

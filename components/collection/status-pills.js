@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { STATUSES } from '../../catalog/status';
 import { updateFilters, useBrowsingStore } from '../../global/browsing';
 import { useTranslator } from '../../global/language';
@@ -34,8 +34,16 @@ const StatusPill = memo(function StatusPill({ status, count }) {
 
 export default function StatusPills({ statusCounts }) {
   const totalCount = STATUSES.reduce((sum, status) => sum + statusCounts[status], 0);
+  const scrollViewRef = useRef(null);
+  // On a phone the last pills start off screen, and Insights can select one of them.
+  const isEndSelected = useBrowsingStore((state) => STATUSES.indexOf(state.filters.status) > 0);
+  useEffect(() => {
+    if (isEndSelected) scrollViewRef.current.scrollToEnd();
+    else scrollViewRef.current.scrollTo({ x: 0 });
+  }, [isEndSelected]);
+
   return (
-    <ChipRow>
+    <ChipRow ref={scrollViewRef}>
       <FilterButton />
       <StatusPill status={null} count={totalCount} />
       {STATUSES.map((status) => (

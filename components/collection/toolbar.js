@@ -49,7 +49,7 @@ export default memo(function Toolbar() {
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 8 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   search: { flex: 1 },
   button: { ...getSurfaceStyle(colors), width: 48, height: 48 },
 }));

@@ -8,7 +8,7 @@ import { useFullImage } from '../puzzle/use-full-image';
 import Touchable from '../ui/touchable';
 import RetryDownload from './retry-download';
 
-const MAX_WINDOW_HEIGHT_SHARE = 0.55;
+const MAX_WINDOW_HEIGHT_RATIO = 0.55;
 
 /** The whole image, uncropped, or the placeholder if there is none. */
 export default function Cover({ puzzle }) {
@@ -16,7 +16,7 @@ export default function Cover({ puzzle }) {
   const navigation = useNavigation();
   const route = useRoute();
   const { aspectRatio, imageProps } = useFullImage(puzzle.imageFile);
-  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE * aspectRatio;
+  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO * aspectRatio;
 
   if (!imageProps) {
     return (

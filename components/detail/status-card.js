@@ -9,6 +9,7 @@ import { changeStatus } from '../puzzle/undoable-edits';
 import Button from '../ui/button';
 import Card from '../ui/card';
 import Text from '../ui/text';
+import { useCooldown } from '../ui/use-cooldown';
 import WrappingRow from '../ui/wrapping-row';
 
 export default function StatusCard({ puzzle }) {
@@ -21,6 +22,12 @@ export default function StatusCard({ puzzle }) {
     completedAt && t('detail.completed', { date: formatDate(completedAt) }),
   ].filter(Boolean);
   const setStatus = (newStatus) => changeStatus([id], newStatus);
+  const [isCoolingDown, startCooldown] = useCooldown();
+
+  function advanceStatus() {
+    startCooldown();
+    setStatus(nextStatus);
+  }
 
   return (
     <Card>
@@ -43,7 +50,11 @@ export default function StatusCard({ puzzle }) {
       )}
       <WrappingRow>
         {nextStatus && (
-          <Button label={t(`detail.moveTo.${nextStatus}`)} onPress={() => setStatus(nextStatus)} />
+          <Button
+            label={t(`detail.moveTo.${nextStatus}`)}
+            disabled={isCoolingDown}
+            onPress={advanceStatus}
+          />
         )}
         <Button
           variant="secondary"

@@ -12,6 +12,7 @@ import Page from '../ui/page';
 import Screen from '../ui/screen';
 import Text from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';
+import { useCooldown } from '../ui/use-cooldown';
 import PlanCounts from './plan-counts';
 import PlanMessages from './plan-messages';
 
@@ -21,10 +22,15 @@ export default function ImportSummary({ plan }) {
   const puzzleCount = usePuzzleCount();
   const title = t('backup.summary.title');
   useAnnouncement(title);
+  const [isCoolingDown] = useCooldown(true);
 
   const footer = (
     <FooterBar>
-      <Button label={t('backup.summary.backToCollection')} onPress={() => openCollection()} />
+      <Button
+        label={t('backup.summary.backToCollection')}
+        disabled={isCoolingDown}
+        onPress={() => openCollection()}
+      />
     </FooterBar>
   );
   return (

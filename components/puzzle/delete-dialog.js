@@ -3,7 +3,7 @@ import { deletePuzzles } from '../../global/puzzle-edits';
 import { showErrorToast, showToast } from '../../global/toasts';
 import ConfirmDialog from '../ui/confirm-dialog';
 
-export default function DeleteDialog({ title, ids, onDeleted }) {
+export default function DeleteDialog({ title, ids, onDeleted, children }) {
   const { t } = useTranslator();
   const count = ids.length;
 
@@ -23,6 +23,8 @@ export default function DeleteDialog({ title, ids, onDeleted }) {
       message={t('deletion.warning', { count })}
       confirmLabel={t('actions.delete')}
       onConfirm={handleConfirm}
-    />
+    >
+      {children}
+    </ConfirmDialog>
   );
 }

@@ -2,9 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../global/theme';
 
 /** A row of chips that scrolls sideways, across its parent's gutter. Other props go to the row. */
-export default function ChipRow({ children, ...props }) {
+export default function ChipRow({ ref, children, ...props }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -15,7 +15,6 @@ export default function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
-  isConfirmDisabled,
   onConfirm,
   children,
 }) {
@@ -41,7 +40,7 @@ export default function ConfirmDialog({
               label={cancelLabel ?? t('actions.cancel')}
               onPress={closeOverlay}
             />
-            <Button label={confirmLabel} disabled={isConfirmDisabled} onPress={handleConfirm} />
+            <Button label={confirmLabel} onPress={handleConfirm} />
           </WrappingRow>
         </ScrollView>
       </SlideInView>

@@ -3,7 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from '../../global/theme';
 
-/** The bottom bar that holds a screen's main action. With `isSticky` it rides on the keyboard. */
+/** The bottom bar that holds a screen's main action. With `isSticky` it stays above the keyboard. */
 export default function FooterBar({ isSticky = true, onContentLayout, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

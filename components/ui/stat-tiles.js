@@ -5,7 +5,7 @@ import Text from './text';
 // A longer value, such as a 30-character box number, is set in a smaller size.
 const MAX_LARGE_VALUE_LENGTH = 7;
 const LABEL_SIZE = 12;
-// Average glyph widths of Poppins, as a share of the font size.
+// Average glyph widths of Poppins, as a fraction of the font size.
 const VALUE_GLYPH_WIDTH = 0.6;
 const LABEL_GLYPH_WIDTH = 0.55;
 const HORIZONTAL_PADDING = 2;

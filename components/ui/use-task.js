@@ -4,7 +4,7 @@ import { toAppError } from '../../catalog/errors';
 const IDLE_STATE = { isRunning: false, progress: 0, error: null };
 
 /**
- * Tracks one cancelable task at a time. `run(work)` calls `work({ signal, onProgress })`, ignores a
+ * Tracks one cancelable task at a time. `run(task)` calls `task({ signal, onProgress })`, ignores a
  * second call while one is running, and stores a failure as `error`. Unmounting cancels the task.
  */
 export function useTask(defaultErrorCode = 'unexpected') {
@@ -15,13 +15,13 @@ export function useTask(defaultErrorCode = 'unexpected') {
   useEffect(() => cancel, [cancel]);
 
   const run = useCallback(
-    async (work) => {
+    async (task) => {
       if (controllerRef.current) return;
       controllerRef.current = new AbortController();
       const onProgress = (progress) => setState({ isRunning: true, progress, error: null });
       onProgress(0);
       try {
-        await work({ signal: controllerRef.current.signal, onProgress });
+        await task({ signal: controllerRef.current.signal, onProgress });
         setState(IDLE_STATE);
       } catch (cause) {
         const error = toAppError(cause, defaultErrorCode);

@@ -71,6 +71,18 @@ test.describe('in a small collection', () => {
     await app.expectCards(['Étagère']);
   });
 
+  test('a filtered series shows its count, not a partial progress', async ({ app }) => {
+    await app.selectFromMenu('Group', 'By series');
+    await app.selectOption('Not started 1');
+    await expect(app.getControl('button', 'coastal towns, 1')).toBeVisible();
+  });
+
+  test('the pill of a status that Insights selected scrolls into view', async ({ app }) => {
+    await app.pressButton('Insights');
+    await app.pressButton('Completed, 1 puzzle');
+    await expect(app.getControl('radio', 'Completed 1')).toBeInViewport({ ratio: 1 });
+  });
+
   test('sort, group and grid are remembered', async ({ app }) => {
     await app.selectFromMenu('Sort', 'Pieces');
     await app.selectFromMenu('Group', 'By series');

@@ -27,6 +27,13 @@ test('Detail completes a puzzle in one tap and says how long it took', async ({ 
   await expect(app.getText('Took 6 days')).toBeVisible();
 });
 
+test('a double tap on Start puzzle does not also complete it', async ({ app }) => {
+  await app.getCard('Venice').click();
+  await app.getControl('button', 'Start puzzle').dblclick({ delay: 40 });
+  await expect(app.getControl('button', 'Mark completed')).toBeEnabled();
+  expect((await app.readPuzzles())[2].status).toBe('in_progress');
+});
+
 test('Undo of a status change restores the dates', async ({ app }) => {
   await app.getCard('Old Mill').click();
   await app.selectFromMenu('Change status', 'Not started');
@@ -91,4 +98,11 @@ test('deleting all shown puzzles confirms the count and spares the others', asyn
   await app.pressButton('Delete');
 
   await pollField(app, 'title').toEqual(['Venice']);
+});
+
+test('the delete dialog says how many selected puzzles the search hides', async ({ app }) => {
+  await startSelection(app, 'Venice');
+  await app.getField('Search puzzles').fill('old');
+  await app.pressButton('Delete');
+  await expect(app.page.getByRole('dialog')).toContainText('1 selected puzzle is hidden');
 });

@@ -13,12 +13,9 @@ function groupBySeries(seriesNames) {
   return groups.map(({ name, entries }) => [name, getNumbers(entries)]);
 }
 
-test('status groups come in the order of progress, without empty ones', () => {
-  const entries = buildEntries([{ status: 'completed' }, { status: 'not_started' }]);
-  expect(groupEntries(entries, 'status', 'en').map((group) => group.status)).toEqual([
-    'not_started',
-    'completed',
-  ]);
+test('all three status groups come in the order of progress', () => {
+  const groups = groupEntries(buildEntries([{ status: 'completed' }, {}]), 'status', 'en');
+  expect(groups.map(({ status, entries }) => [status, getNumbers(entries)])).toEqual([['not_started', [2]], ['in_progress', []], ['completed', [1]]]);
 });
 
 test('series are in alphabetical order, and puzzles without one come last', () => {
