@@ -16,11 +16,20 @@ import { useSettingsStore } from './settings';
  */
 export const useStartupStore = create(() => ({ phase: 'opening', error: null, draft: null }));
 
+/** A draft whose image is gone has outlived its form. Saving it would delete the newer image. */
+async function readCurrentDraft(connection) {
+  const { device, imageStore } = getServices();
+  const draft = await readDraft(connection);
+  const imageFile = draft?.values.imageFile;
+  const isStale = imageFile && !(await device.files.getFileSize(imageStore.getImageUri(imageFile)));
+  return isStale ? null : draft;
+}
+
 /** Fills the stores and returns the image files that the stored data references. */
 async function loadStores(connection) {
   useSettingsStore.setState(await readSettings(connection));
   useStartupStore.setState({ phase: 'loading', error: null });
-  const draft = await readDraft(connection);
+  const draft = await readCurrentDraft(connection);
   const puzzles = await readPuzzles(connection);
   setPuzzles(puzzles);
   useStartupStore.setState({ phase: 'ready', draft });
@@ -51,8 +60,11 @@ export async function startApp(device) {
   }
   const { database, imageStore } = getServices();
   // Images beside a new database mean that the database was lost, so they may be the only copies.
-  // A failed cleanup only leaves the files for the next start.
-  if (!database.isNew) await imageStore.deleteOrphans(new Set(referencedFiles)).catch(() => {});
+  const cleanup = database.isNew
+    ? imageStore.quarantineImages()
+    : imageStore.deleteOrphans(new Set(referencedFiles));
+  // A failed cleanup only leaves the files where they are.
+  await cleanup.catch(() => {});
 }
 
 /** Resets the phase. The stores outlive the interface when Android recreates the activity. */

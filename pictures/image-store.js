@@ -102,6 +102,16 @@ export async function openImageStore({ files, decodeImage, createId }) {
     }
   }
 
+  /** Moves every image that this store did not create to a directory that is never cleaned up. */
+  async function quarantineImages() {
+    const quarantineDirectory = `${files.documentDirectory}recovered-images/`;
+    const names = await files.listDirectory(imageDirectory);
+    for (const name of names.filter((candidate) => !createdNames.has(candidate))) {
+      await files.createDirectory(quarantineDirectory);
+      await files.moveFile(getImageUri(name), quarantineDirectory + name);
+    }
+  }
+
   return {
     getImageUri,
     getThumbnailUri,
@@ -110,5 +120,6 @@ export async function openImageStore({ files, decodeImage, createId }) {
     ensureThumbnail,
     deleteImages,
     deleteOrphans,
+    quarantineImages,
   };
 }

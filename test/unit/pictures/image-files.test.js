@@ -4,6 +4,7 @@ import { getPuzzles } from '../../../global/collection';
 import { discardImage, pickImage } from '../../../global/images';
 import { addPuzzle, deletePuzzles, editPuzzles } from '../../../global/puzzle-edits';
 import { useStartupStore } from '../../../global/startup';
+import { writeDraft } from '../../../storage/drafts';
 import { startTestApp } from '../../support/app';
 import { readFakeImage, writeFakeImage } from '../../support/fake-images';
 import { getImagePaths, listAppFiles, storePhoto } from '../../support/stored-images';
@@ -53,14 +54,15 @@ describe('at start-up', () => {
     expect(listAppFiles()).toEqual(getImagePaths([imageFile]));
   });
 
-  test('nothing is deleted if the database had to be created', async () => {
+  test('the photos of a lost database are kept, on later starts too', async () => {
     const { device } = await startTestApp();
     const { imageFile } = await addPuzzleWithPhoto();
     await device.files.deleteFile(`${device.files.rootDirectory}/jigshelf.db`);
 
     await startTestApp({ device });
+    await startTestApp({ device });
 
-    expect(listAppFiles()).toEqual(getImagePaths([imageFile]));
+    expect(listAppFiles()).toEqual([`documents/recovered-images/${imageFile}`]);
   });
 
   test('nothing is deleted if the puzzles cannot be read', async () => {
@@ -92,6 +94,17 @@ describe('the editor draft', () => {
 
     expect(useStartupStore.getState().draft).toEqual(draft);
     expect(listAppFiles()).toEqual(getImagePaths([draft.values.imageFile]));
+  });
+
+  test('is not recovered once its picture has been deleted', async () => {
+    const { device, database } = await startTestApp();
+    await database.runExclusive((connection) =>
+      writeDraft(connection, { values: { imageFile: 'replaced.jpg' } }),
+    );
+
+    await startTestApp({ device });
+
+    expect(useStartupStore.getState().draft).toBeNull();
   });
 
   test('is gone once the picker has returned', async () => {
