@@ -1,6 +1,6 @@
+import { addToGroup } from '../catalog/group-by';
 import { EMPTY_PUZZLE } from '../catalog/puzzle';
 import { CONTENT_FIELDS } from './csv-format';
-import { addToGroup } from './group-by';
 import { mergeRow } from './merge-row';
 import { forEachInSlices, scaleProgress } from './progress';
 import { removeLeadingZeros } from './reformatted-text';

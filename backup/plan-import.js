@@ -1,6 +1,5 @@
 import { toIsoDate } from '../catalog/dates';
 import { applyPatch, EMPTY_PUZZLE, isDownloadPending } from '../catalog/puzzle';
-import { getNameKey } from '../catalog/text';
 import { assignNumbers } from './assign-numbers';
 import { CONTENT_FIELDS, CSV_FIELDS } from './csv-format';
 import { matchRows } from './match-rows';
@@ -8,6 +7,7 @@ import { mergeRow } from './merge-row';
 import { attachArchiveImage, shouldRestoreImage } from './plan-images';
 import { forEachInSlices, scaleProgress } from './progress';
 import { findReformattedFields } from './reformatted-text';
+import { createRejectionMatcher } from './rejected-puzzles';
 import { createNote, createRejection, sortByRow } from './report';
 import { findDateSequenceError, findNotesOverflow } from './row-rules';
 
@@ -109,11 +109,10 @@ async function createDrafts(plan, matches, context, options) {
 
 /** Plans the deletion of `puzzles`, except those that a rejected row may refer to, and returns these. */
 function planDeletions(plan, puzzles) {
-  const rejectedIds = new Set(plan.rejected.map(({ id }) => id));
-  const rejectedTitles = new Set(plan.rejected.map(({ title }) => getNameKey(title)));
+  const matchesRejection = createRejectionMatcher(plan.rejected);
   const keptPuzzles = [];
   for (const puzzle of puzzles) {
-    if (rejectedIds.has(puzzle.id) || rejectedTitles.has(getNameKey(puzzle.title))) {
+    if (matchesRejection(puzzle)) {
       keptPuzzles.push(puzzle);
     } else {
       plan.change.deletedIds.push(puzzle.id);

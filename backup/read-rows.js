@@ -4,10 +4,10 @@ import { ADD_TO_NOTES } from './match-columns';
 import { parseCell } from './parse-cells';
 import { forEachInSlices } from './progress';
 import { appendNoteLines, findDateSequenceError, findNotesOverflow } from './row-rules';
+import { findStructureError } from './row-structure';
 
 // Most columns repeat a few values. The limit bounds the cache of a column that does not.
 const MAX_CACHED_CELLS = 5000;
-const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|summe|gesamt|gesamtsumme|somme|suma) ?:?$/i;
 
 function createColumnParser(field, context) {
   if (field === ADD_TO_NOTES) return (text) => ({ isAddedToNotes: text !== '' });
@@ -26,25 +26,6 @@ function formatNoteLine({ header, index }, cells) {
   const text = getCellText(cells[index]);
   const label = header.replace(/ ?:$/, '');
   return normalizeText(label === '' ? text : `${label}: ${text}`, { isMultiline: true });
-}
-
-/** A puzzle named "Total" differs from a row of sums by having an id or one more text or status. */
-function isTotalRow({ id, title, series, manufacturer, boxNumber, status, notes }) {
-  return !(id || series || manufacturer || boxNumber || status || notes) && TOTAL_LABEL.test(title);
-}
-
-function findStructureError(cells, headerCells, fields) {
-  if (isTotalRow(fields)) return { code: 'totalRow' };
-  // Delimiters at the end of the header line do not count as columns for a row that is longer.
-  if (
-    cells.length > headerCells.length &&
-    cells.findLastIndex(isCellFilled) > headerCells.findLastIndex(isCellFilled)
-  ) {
-    return { code: 'extraCells' };
-  }
-  const isHeader =
-    headerCells.length > 1 && headerCells.every((cell, index) => cell === (cells[index] ?? ''));
-  return isHeader ? { code: 'repeatedHeader' } : null;
 }
 
 function readRow(number, cells, columns, headerCells) {
@@ -67,8 +48,8 @@ function readRow(number, cells, columns, headerCells) {
   }
 
   const row = { number, fields, noteLines, errors, isImportable: false };
-  const structureError = findStructureError(cells, headerCells, fields);
-  if (structureError) return { ...row, errors: [structureError] };
+  const structureError = findStructureError(fields, cells, columns, headerCells);
+  if (structureError) return { ...row, errors: [structureError], misalignedCells: cells };
   if (errors.some(({ field }) => field === 'title' || field === 'notes')) return row;
   const overflowError =
     noteLines.length > 0 && findNotesOverflow(appendNoteLines(fields.notes, noteLines));
@@ -84,6 +65,7 @@ function readRow(number, cells, columns, headerCells) {
  * - `noteLines`: the text to append to the notes, which includes every bad value.
  * - `errors`: one `{ code, values, field, value }` per broken rule.
  * - `isImportable`: whether the row is valid once its bad values are in the notes.
+ * - `misalignedCells`: the raw cells, only if they may not line up with the columns.
  */
 export async function readRows(table, columnTargets, context, options) {
   const columns = table.columns.flatMap(({ index, header }, targetIndex) => {

@@ -2,7 +2,8 @@
 
 /** Returns the report entry of a `row` that is not imported. `title` is null if it is invalid. */
 export function createRejection(row, errors) {
-  return { row: row.number, id: row.fields.id ?? null, title: row.fields.title ?? null, errors };
+  const { id = null, title = null } = row.fields;
+  return { row: row.number, id, title, errors, misalignedCells: row.misalignedCells };
 }
 
 /** Returns the report entry of a `row` that is imported with a change. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../catalog/group-by';
 import { STATUSES } from '../catalog/status';
 import { foldText } from '../catalog/text';
 import de from '../locales/de/common.json';
@@ -5,7 +6,6 @@ import en from '../locales/en/common.json';
 import es from '../locales/es/common.json';
 import fr from '../locales/fr/common.json';
 import { CSV_FIELDS, CSV_HEADERS } from './csv-format';
-import { groupBy } from './group-by';
 
 const LABEL_SETS = [en, de, fr, es];
 // No known term is longer, so longer text is never folded.

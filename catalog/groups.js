@@ -1,4 +1,5 @@
 import { filterEntries } from './filters';
+import { groupBy } from './group-by';
 import { getCollator } from './sort';
 import { STATUSES } from './status';
 
@@ -8,13 +9,8 @@ import { STATUSES } from './status';
  * `name` is the spelling on the lowest catalog number, so it does not depend on the sort order.
  */
 export function groupByName(entries, field) {
-  const entriesByKey = new Map();
-  for (const entry of entries) {
-    const key = entry.nameKeys[field];
-    if (key === null) continue;
-    if (entriesByKey.has(key)) entriesByKey.get(key).push(entry);
-    else entriesByKey.set(key, [entry]);
-  }
+  const entriesByKey = groupBy(entries, (entry) => entry.nameKeys[field]);
+  entriesByKey.delete(null);
   return Array.from(entriesByKey, ([key, members]) => {
     const first = members.reduce((a, b) =>
       a.puzzle.catalogNumber < b.puzzle.catalogNumber ? a : b,

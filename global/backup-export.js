@@ -93,7 +93,7 @@ export async function shareExport(file, title) {
   await recordBackupTime(file, 'backupSharedAt');
 }
 
-async function addUnderFreeName(files, file, outputDirectory) {
+async function copyWithUniqueName(files, file, outputDirectory) {
   if (await outputDirectory.addFile(file.uri)) return file.fileName;
   for (let copyNumber = 2; ; copyNumber += 1) {
     const fileName = file.fileName.replace('.', `_${copyNumber}.`);
@@ -117,7 +117,7 @@ export async function saveExport(file) {
   try {
     const outputDirectory = await sharing.pickDirectory();
     if (!outputDirectory) return null;
-    const savedName = await addUnderFreeName(files, file, outputDirectory);
+    const savedName = await copyWithUniqueName(files, file, outputDirectory);
     await recordBackupTime(file, 'backupSavedAt');
     return savedName;
   } catch (error) {

@@ -1,6 +1,6 @@
 import { AppError } from '../../catalog/errors';
+import { groupBy } from '../../catalog/group-by';
 import { MAX_CATALOG_NUMBER } from '../../catalog/numbering';
-import { groupBy } from '../group-by';
 import { scaleProgress } from '../progress';
 import { readTable } from '../read-table';
 import { checkEntrySizes, CSV_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './format';

@@ -261,3 +261,14 @@ describe('Replace all', () => {
     await expect(importFile(content, REPLACE)).rejects.toMatchObject({ code });
   });
 });
+
+test.each([
+  ['in its title', 'title,pieces', 'Bryce Canyon, Utah,500'],
+  ['before its title', 'series,title', 'Parks, West,"Bryce Canyon, Utah"'],
+])('Replace all keeps a puzzle whose row has an unquoted comma %s', async (_, header, line) => {
+  await storePuzzles([{ title: 'Bryce Canyon, Utah' }]);
+
+  const { puzzles } = await importFile(`${header}\n${line}\nHeron,500`, { mode: 'replace' });
+
+  expect(puzzles[0]).toMatchObject({ id: createTestId(1), title: 'Bryce Canyon, Utah' });
+});

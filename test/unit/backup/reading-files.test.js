@@ -76,6 +76,12 @@ describe('layout', () => {
     expect(plan.rejected).toMatchObject([{ row: 2, errors: [{ code }] }]);
   });
 
+  test('an unquoted 1,000 is never read as 1 piece', async () => {
+    expect(listRejections(await previewFile('title,pieces,notes\nFox,1,000'))).toEqual([
+      '1: The piece count is split over two cells; write it without the comma',
+    ]);
+  });
+
   test('a puzzle named Total is imported', async () => {
     expect(listRejections(await previewFile('title,brand\nTotal,Maple Row'))).toEqual([]);
   });

@@ -94,10 +94,16 @@ describe('saving', () => {
   });
 
   test('editing the title does not overwrite a picture or status that changed meanwhile', () => {
-    expect(toPuzzlePatch({ ...STORED_VALUES, title: 'New Mill' }, STORED_VALUES, TODAY)).toEqual({ title: 'New Mill' });
+    expect(toPuzzlePatch({ ...STORED_VALUES, title: 'New Mill' }, STORED_VALUES, TODAY)).toEqual({
+      title: 'New Mill',
+    });
   });
 
   test('an edited date is saved with the status and date that it was checked against', () => {
-    expect(toPuzzlePatch({ ...STORED_VALUES, startedAt: null }, STORED_VALUES, TODAY)).toEqual({ status: 'completed', startedAt: null, completedAt: '2024-02-20' });
+    expect(toPuzzlePatch({ ...STORED_VALUES, startedAt: null }, STORED_VALUES, TODAY)).toEqual({
+      status: 'completed',
+      startedAt: null,
+      completedAt: '2024-02-20',
+    });
   });
 });

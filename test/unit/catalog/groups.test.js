@@ -15,7 +15,11 @@ function groupBySeries(seriesNames) {
 
 test('all three status groups come in the order of progress', () => {
   const groups = groupEntries(buildEntries([{ status: 'completed' }, {}]), 'status', 'en');
-  expect(groups.map(({ status, entries }) => [status, getNumbers(entries)])).toEqual([['not_started', [2]], ['in_progress', []], ['completed', [1]]]);
+  expect(groups.map(({ status, entries }) => [status, getNumbers(entries)])).toEqual([
+    ['not_started', [2]],
+    ['in_progress', []],
+    ['completed', [1]],
+  ]);
 });
 
 test('series are in alphabetical order, and puzzles without one come last', () => {

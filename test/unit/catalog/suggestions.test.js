@@ -27,7 +27,7 @@ describe('the duplicate hint', () => {
     { title: 'The Great Wave' },
     { title: 'Venice II' },
     { title: 'Venice' },
-{ title: 'Balloons over the Valley' },
+    { title: 'Balloons over the Valley' },
   ]);
 
   test.each([
