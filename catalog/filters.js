@@ -35,9 +35,9 @@ export function filterEntries(entries, { status, pieceRange, series = null, manu
 export function countByStatus(entries) {
   let inProgressCount = 0;
   let completedCount = 0;
-  for (const { puzzle } of entries) {
-    if (puzzle.status === 'in_progress') inProgressCount += 1;
-    if (puzzle.status === 'completed') completedCount += 1;
+  for (const { status } of entries) {
+    if (status === 'in_progress') inProgressCount += 1;
+    if (status === 'completed') completedCount += 1;
   }
   return {
     not_started: entries.length - inProgressCount - completedCount,

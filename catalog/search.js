@@ -3,12 +3,11 @@ import { foldText, normalizeText, removeSeparators } from './text';
 // "#12", or a word without the punctuation around it.
 const TERM_PATTERN = /#\d+|[^\s\p{P}]+/gu;
 
-function parseTerm(word) {
-  return { word, catalogNumber: /^#\d+$/.test(word) ? Number(word.slice(1)) : null };
-}
-
-function matchesTerm(entry, { word, catalogNumber }) {
-  return entry.searchText.includes(word) || entry.puzzle.catalogNumber === catalogNumber;
+/** Returns a predicate on entries for one search `term`. */
+function createTermMatcher(term) {
+  if (!term.startsWith('#')) return (entry) => entry.searchText.includes(term);
+  const catalogNumber = Number(term.slice(1));
+  return (entry) => entry.puzzle.catalogNumber === catalogNumber || entry.searchText.includes(term);
 }
 
 /**
@@ -17,11 +16,13 @@ function matchesTerm(entry, { word, catalogNumber }) {
  */
 export function searchEntries(entries, query) {
   const foldedQuery = foldText(normalizeText(query));
-  const terms = (foldedQuery.match(TERM_PATTERN) ?? []).map(parseTerm);
-  if (terms.length === 0) return entries;
+  const terms = foldedQuery.match(TERM_PATTERN);
+  if (!terms) return entries;
+  const termMatchers = terms.map(createTermMatcher);
   const boxNumberKey = removeSeparators(foldedQuery);
   return entries.filter(
     (entry) =>
-      terms.every((term) => matchesTerm(entry, term)) || entry.boxNumberKey === boxNumberKey,
+      termMatchers.every((matchesTerm) => matchesTerm(entry)) ||
+      entry.boxNumberKey === boxNumberKey,
   );
 }

@@ -1,3 +1,13 @@
+export const PLACEHOLDER_GRADIENTS = [
+  ['#8db4c9', '#54789e'],
+  ['#f3b48a', '#d9695b'],
+  ['#9cc7a1', '#4c8c72'],
+  ['#bda6dc', '#7866b0'],
+  ['#efc873', '#cc8a3a'],
+  ['#eaa3b8', '#b45c87'],
+  ['#85ccc6', '#3b8a9b'],
+];
+
 // Colors that are the same in both color schemes.
 const FIXED_COLORS = {
   viewerBackground: '#000000',
@@ -6,15 +16,6 @@ const FIXED_COLORS = {
   onLogo: '#ffffff',
   logo: '#fa4447',
   onPlaceholder: '#ffffffd9',
-  placeholderGradients: [
-    ['#8db4c9', '#54789e'],
-    ['#f3b48a', '#d9695b'],
-    ['#9cc7a1', '#4c8c72'],
-    ['#bda6dc', '#7866b0'],
-    ['#efc873', '#cc8a3a'],
-    ['#eaa3b8', '#b45c87'],
-    ['#85ccc6', '#3b8a9b'],
-  ],
 };
 
 export const LIGHT_COLORS = {

@@ -1,13 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { toggleGroup, useBrowsingStore } from '../../global/browsing';
 import { useSettingsStore } from '../../global/settings';
 import CardRow from './card-row';
+import { getColumnCount } from './columns';
 import GroupHeader from './group-header';
-import { buildListRows, getColumnCount } from './list-rows';
 import PuzzleCard from './puzzle-card';
+import { useListRows } from './use-list-rows';
 
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -17,12 +18,9 @@ function getRowType(row) {
 
 export default function PuzzleList({ groups }) {
   const { layout, sortKey, groupKey } = useSettingsStore();
-  const { query, filters, collapsedGroups } = useBrowsingStore();
+  const { query, filters } = useBrowsingStore();
   const columnCount = getColumnCount(layout, useWindowDimensions().width);
-  const { rows, headerIndices } = useMemo(
-    () => buildListRows(groups, { columnCount, hasHeaders: groupKey !== 'none', collapsedGroups }),
-    [groups, columnCount, groupKey, collapsedGroups],
-  );
+  const { rows, headerIndices } = useListRows(groups, { layout, columnCount });
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -33,7 +31,7 @@ export default function PuzzleList({ groups }) {
 
   const renderRow = useCallback(
     ({ item: { type, group, offset }, index, target }) => {
-      if (type === 'cards') {
+      if (type !== 'header') {
         const cards = group.entries
           .slice(offset, offset + columnCount)
           .map(({ puzzle }, columnIndex) => (

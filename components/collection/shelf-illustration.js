@@ -1,5 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import logo from '../../assets/logo.json';
+import { PLACEHOLDER_GRADIENTS } from '../../global/colors';
 import { useTheme } from '../../global/theme';
 
 function PuzzleBox({ x, y, width, color }) {
@@ -25,7 +26,7 @@ function PuzzleBox({ x, y, width, color }) {
 /** A shelf with a stack of boxes and an empty slot for the next one. */
 export default function ShelfIllustration({ height }) {
   const { colors } = useTheme();
-  const [[, blue], , [, green]] = colors.placeholderGradients;
+  const [[, blue], , [, green]] = PLACEHOLDER_GRADIENTS;
   return (
     <Svg width="100%" height={height} viewBox="0 0 280 220">
       <Path

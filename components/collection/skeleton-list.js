@@ -4,7 +4,7 @@ import { CARD_GAP, CONTROL_RADIUS, createThemedStyles, GUTTER } from '../../glob
 import { summaryFrameStyles } from '../puzzle/puzzle-summary';
 import Card from '../ui/card';
 import CardRow from './card-row';
-import { getColumnCount } from './list-rows';
+import { getColumnCount } from './columns';
 
 const ROW_COUNT = 6;
 
@@ -40,7 +40,7 @@ export default function SkeletonList() {
 const useStyles = createThemedStyles((colors) => ({
   list: { flex: 1, overflow: 'hidden' },
   searchField: { height: 48, marginHorizontal: GUTTER, marginTop: CARD_GAP, marginBottom: 52 },
-  thumbnail: { width: 102, height: 84, borderRadius: CONTROL_RADIUS, backgroundColor: colors.well },
+  thumbnail: { width: 102, height: 88, borderRadius: CONTROL_RADIUS, backgroundColor: colors.well },
   lines: { flex: 1, justifyContent: 'space-evenly' },
   line: { height: 12, borderRadius: 6, backgroundColor: colors.well },
 }));

@@ -2,15 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import logo from '../../assets/logo.json';
+import { PLACEHOLDER_GRADIENTS } from '../../global/colors';
 import { useTheme } from '../../global/theme';
 
 /** Fills its parent with a jigsaw piece on a gradient that `catalogNumber` selects. */
 export default function Placeholder({ catalogNumber }) {
   const { colors } = useTheme();
-  const gradients = colors.placeholderGradients;
   return (
     <LinearGradient
-      colors={gradients[catalogNumber % gradients.length]}
+      colors={PLACEHOLDER_GRADIENTS[catalogNumber % PLACEHOLDER_GRADIENTS.length]}
       start={[0, 0]}
       end={[1, 1]}
       style={styles.fill}

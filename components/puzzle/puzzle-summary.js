@@ -59,14 +59,15 @@ export function GridSummary({ puzzle }) {
 }
 
 const styles = StyleSheet.create({
-  listThumbnail: { width: '30%', maxWidth: 112, minHeight: 84 },
+  // As high as a card with a two-line title. Equal rows spare the list a second layout pass.
+  listThumbnail: { width: '30%', maxWidth: 112, minHeight: 88 },
   listTexts: { flex: 1, justifyContent: 'center' },
   listFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 3,
-    marginTop: 6,
+    marginTop: 4,
   },
   pieceCount: { flexGrow: 1 },
   gridThumbnail: { width: '100%', aspectRatio: 1.25, marginBottom: 6 },

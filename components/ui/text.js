@@ -1,13 +1,13 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { FONTS, MAX_FONT_SCALE, useTheme } from '../../global/theme';
+import { createThemedStyles, FONTS, MAX_FONT_SCALE } from '../../global/theme';
 
 /** `size` is a step of the type scale, `weight` a key of FONTS and `color` a color token. */
 export default function Text({ size = 14, weight = 'regular', color = 'text', style, ...props }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[sizeStyles[size], weightStyles[weight], { color: colors[color] }, style]}
+      style={[sizeStyles[size], weightStyles[weight], colorStyles[color], style]}
       {...props}
     />
   );
@@ -28,3 +28,7 @@ const weightStyles = StyleSheet.create({
   medium: { fontFamily: FONTS.medium, includeFontPadding: false },
   semibold: { fontFamily: FONTS.semibold, includeFontPadding: false },
 });
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
