@@ -6,19 +6,16 @@ import { forEachInSlices } from './progress';
 import { appendNoteLines, findDateSequenceError, findNotesOverflow } from './row-rules';
 import { findStructureError } from './row-structure';
 
-// Most columns repeat a few values. The limit bounds the cache of a column that does not.
+// Most columns repeat a few values. In a column that has more, a lookup costs more than it saves.
 const MAX_CACHED_CELLS = 5000;
 
 function createColumnParser(field, context) {
   if (field === ADD_TO_NOTES) return (text) => ({ isAddedToNotes: text !== '' });
   const resultsByText = new Map();
   return function parseColumnCell(text) {
-    let result = resultsByText.get(text);
-    if (!result) {
-      result = parseCell(field, text, context);
-      if (resultsByText.size < MAX_CACHED_CELLS) resultsByText.set(text, result);
-    }
-    return result;
+    if (resultsByText.size >= MAX_CACHED_CELLS) return parseCell(field, text, context);
+    if (!resultsByText.has(text)) resultsByText.set(text, parseCell(field, text, context));
+    return resultsByText.get(text);
   };
 }
 

@@ -9,7 +9,11 @@ export async function pickDocument() {
   // Android would copy the whole file on the main thread, before the app could check its size.
   const isCacheCopy = Platform.OS !== 'android';
   // Providers disagree on the MIME type of CSV, so any filter would disable some valid files.
-  const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCacheCopy });
+  const result = await getDocumentAsync({
+    type: '*/*',
+    copyToCacheDirectory: isCacheCopy,
+    base64: false,
+  });
   if (result.canceled) return null;
   const [{ uri, name, size = null }] = result.assets;
   return { uri, name, size, isCacheCopy };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { toAppError } from '../../catalog/errors';
 import { previewImport } from '../../global/backup-import';
+import { useProgress } from '../ui/use-progress';
 
 /**
  * Plans the import of `source` again whenever `choices` change. The previous `plan` stays on screen
@@ -8,7 +9,7 @@ import { previewImport } from '../../global/backup-import';
  */
 export function useImportPlan(source, choices) {
   const [result, setResult] = useState({ choices: null, plan: null, error: null });
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useProgress();
 
   useEffect(() => {
     const controller = new AbortController();
@@ -21,7 +22,7 @@ export function useImportPlan(source, choices) {
       },
     );
     return () => controller.abort();
-  }, [source, choices]);
+  }, [source, choices, setProgress]);
 
   return {
     plan: result.plan,

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { toAppError } from '../../catalog/errors';
+import { useProgress } from './use-progress';
 
-const IDLE_STATE = { isRunning: false, progress: 0, error: null };
+const IDLE_STATE = { isRunning: false, error: null };
 
 /**
  * Tracks one cancelable task at a time. `run(task)` calls `task({ signal, onProgress })`, ignores a
@@ -9,6 +10,7 @@ const IDLE_STATE = { isRunning: false, progress: 0, error: null };
  */
 export function useTask(defaultErrorCode = 'unexpected') {
   const [state, setState] = useState(IDLE_STATE);
+  const [progress, onProgress] = useProgress();
   const controllerRef = useRef(null);
 
   const cancel = useCallback(() => controllerRef.current?.abort(), []);
@@ -18,7 +20,7 @@ export function useTask(defaultErrorCode = 'unexpected') {
     async (task) => {
       if (controllerRef.current) return;
       controllerRef.current = new AbortController();
-      const onProgress = (progress) => setState({ isRunning: true, progress, error: null });
+      setState({ isRunning: true, error: null });
       onProgress(0);
       try {
         await task({ signal: controllerRef.current.signal, onProgress });
@@ -30,10 +32,10 @@ export function useTask(defaultErrorCode = 'unexpected') {
         controllerRef.current = null;
       }
     },
-    [defaultErrorCode],
+    [defaultErrorCode, onProgress],
   );
 
   const clearError = () => setState((current) => ({ ...current, error: null }));
 
-  return { ...state, run, cancel, clearError };
+  return { ...state, progress, run, cancel, clearError };
 }

@@ -38,7 +38,8 @@ test('Undo of a status change restores the dates', async ({ app }) => {
   await app.getCard('Old Mill').click();
   await app.selectFromMenu('Change status', 'Not started');
   await app.pressButton('Undo');
-  await expect(app.getText('Started Feb 1, 2024 · Completed Feb 20, 2024')).toBeVisible();
+  await expect(app.getText('Started Feb 1, 2024')).toBeVisible();
+  await expect(app.getText('Completed Feb 20, 2024')).toBeVisible();
 });
 
 test('deleting a puzzle removes its picture and returns to the collection', async ({ app }) => {

@@ -153,7 +153,8 @@ test.describe('the dates of a completed puzzle', () => {
   test('can be edited', async ({ app }) => {
     await pickDate(app, 'Completed on', '2024-03-01');
     await app.savePuzzle();
-    await expect(app.getText('Started Feb 1, 2024 · Completed Mar 1, 2024')).toBeVisible();
+    await expect(app.getText('Started Feb 1, 2024')).toBeVisible();
+    await expect(app.getText('Completed Mar 1, 2024')).toBeVisible();
   });
 
   test('may not end before they start', async ({ app }) => {
