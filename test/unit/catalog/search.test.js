@@ -46,6 +46,20 @@ test.each([
   expect(getNumbers(searchEntries(ENTRIES, query))).toEqual(expectedNumbers);
 });
 
+test('a result does not depend on what was typed before', () => {
+  const query = fc
+    .tuple(fc.constantFrom('harbour lights', 'b-070', 'coeur', '#4 alte'), fc.nat(14))
+    .map(([text, length]) => text.slice(0, length));
+  fc.assert(
+    fc.property(fc.array(query), (queries) => {
+      for (const text of queries) {
+        // A copy of the array has no cached candidates.
+        expect(searchEntries(ENTRIES, text)).toEqual(searchEntries([...ENTRIES], text));
+      }
+    }),
+  );
+});
+
 test('any puzzle is found by its own title', () => {
   const title = fc
     .string({ unit: 'grapheme', minLength: 1 })
