@@ -5,7 +5,7 @@ import DownloadProgress from './download-progress';
 import StatusPills from './status-pills';
 import Toolbar from './toolbar';
 
-const MIN_WIDTH_FOR_ONE_ROW = 660;
+const MIN_WIDTH_FOR_ONE_ROW = 720;
 
 /** Everything that stays fixed above the list. */
 export default function Controls({ statusCounts }) {
@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   gutters: { paddingHorizontal: GUTTER },
   column: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: 6 },
-  toolbarCell: { flex: 3, paddingRight: 0 },
-  pillsCell: { flex: 4 },
+  toolbarCell: { flex: 2, paddingRight: 0 },
+  pillsCell: { flex: 3 },
 });

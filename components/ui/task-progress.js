@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../global/language';
 import Button from './button';
@@ -7,6 +8,8 @@ import Text from './text';
 /** A labeled progress bar with a button that cancels the task. */
 export default function TaskProgress({ label, fraction, cancelLabel, onCancel }) {
   const { t } = useTranslator();
+  // A locked phone suspends the app, and a large backup outlasts the auto-lock delay.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <View style={styles.row}>
       <View style={styles.progress}>

@@ -32,7 +32,7 @@ function ToastMessage({ messageKey, values, onUndo }) {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, !onUndo && styles.passThrough]}>
       <Text color="onToast" style={styles.message}>
         {message}
       </Text>
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 4px 14px ${colors.raisedShadow}`,
   },
+  passThrough: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: 13 },
   undoButton: { justifyContent: 'center', minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
 }));
