@@ -1,11 +1,11 @@
 import { toIsoDate } from '../catalog/dates';
 import { MAX_CATALOG_NUMBER } from '../catalog/numbering';
-import { isCellFilled } from './csv-format';
 import { inferDateOrder } from './date-order';
 import { matchColumns } from './match-columns';
 import { createEmptyPlan, planImport } from './plan-import';
 import { scaleProgress } from './progress';
 import { readRows } from './read-rows';
+import { hasContent } from './row-structure';
 
 // The last validation of each table. It does not depend on the mode or on the two switches.
 const validationsByTable = new WeakMap();
@@ -59,7 +59,7 @@ export async function previewTable(table, context, options) {
   if (!choices.columnTargets.includes('title')) {
     return {
       ...createEmptyPlan(),
-      totalRows: table.rows.filter((cells) => cells.some(isCellFilled)).length,
+      totalRows: table.rows.filter(hasContent).length,
       ambiguousDate: null,
       blocker: { code: 'importNoTitleColumn', values: {} },
     };

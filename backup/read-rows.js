@@ -1,10 +1,10 @@
 import { normalizeText } from '../catalog/text';
-import { getCellText, isCellFilled } from './csv-format';
+import { getCellText } from './csv-format';
 import { ADD_TO_NOTES } from './match-columns';
 import { parseCell } from './parse-cells';
 import { forEachInSlices } from './progress';
 import { appendNoteLines, findDateSequenceError, findNotesOverflow } from './row-rules';
-import { findStructureError } from './row-structure';
+import { findStructureError, hasContent } from './row-structure';
 
 // Most columns repeat a few values. In a column that has more, a lookup costs more than it saves.
 const MAX_CACHED_CELLS = 5000;
@@ -72,7 +72,7 @@ export async function readRows(table, columnTargets, context, options) {
   });
   const rows = [];
   await forEachInSlices(table.rows, options, (cells, index) => {
-    if (cells.some(isCellFilled)) rows.push(readRow(index + 1, cells, columns, table.headerCells));
+    if (hasContent(cells)) rows.push(readRow(index + 1, cells, columns, table.headerCells));
   });
   return rows;
 }

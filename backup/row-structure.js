@@ -1,6 +1,12 @@
 import { isCellFilled } from './csv-format';
 
 const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|summe|gesamt|gesamtsumme|somme|suma) ?:?$/i;
+const DIVIDER = /^[-=_*~`]{3,}$/;
+
+/** Whether `cells` hold more than blanks and dividers such as "-----". */
+export function hasContent(cells) {
+  return cells.some((cell) => isCellFilled(cell) && !DIVIDER.test(cell.trim()));
+}
 
 /** A puzzle named "Total" differs from a row of sums by having an id or one more text or status. */
 function isTotalRow({ id, title, series, manufacturer, boxNumber, status, notes }) {

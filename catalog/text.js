@@ -1,6 +1,7 @@
 // On Android, normalize() calls into Java, so printable ASCII bypasses it.
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+const TABS_AND_NO_BREAK_SPACES = /[\t\u00a0\u202f]/g;
 // With the u flag, the surrogate range matches only unpaired surrogates, which UTF-8 cannot encode.
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\ufeff\ud800-\udfff]/gu;
 const APOSTROPHES = /['`´‘’‛ʼ′]/g;
@@ -14,7 +15,7 @@ export function normalizeText(text, { isMultiline = false } = {}) {
   if (PRINTABLE_ASCII.test(text)) return text.trim();
   return text
     .replace(LINE_BREAKS, isMultiline ? '\n' : ' ')
-    .replaceAll('\t', ' ')
+    .replace(TABS_AND_NO_BREAK_SPACES, ' ')
     .replace(CONTROL_CHARACTERS, '')
     .normalize('NFC')
     .trim();

@@ -99,7 +99,7 @@ export default function ImageSection({ form, imageInput, catalogNumber }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 10, paddingVertical: 10 },
   row: { flexDirection: 'row', gap: 10 },
-  previewColumn: { flexGrow: 3, flexBasis: 96, gap: 8 },
+  previewColumn: { flexGrow: 3, flexBasis: 96, maxWidth: 200, gap: 8 },
   sourceColumn: { flexGrow: 1, flexShrink: 1, gap: 8 },
   sourceButton: { minHeight: TOUCH_TARGET },
 });

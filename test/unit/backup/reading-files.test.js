@@ -82,6 +82,13 @@ describe('layout', () => {
     ]);
   });
 
+  test.each(['-----,-----', '```'])('the divider line %s is skipped', async (line) => {
+    expect(await previewFile(`title,pieces\nHeron,500\n${line}`)).toMatchObject({
+      totalRows: 1,
+      newCount: 1,
+    });
+  });
+
   test('a puzzle named Total is imported', async () => {
     expect(listRejections(await previewFile('title,brand\nTotal,Maple Row'))).toEqual([]);
   });

@@ -46,6 +46,10 @@ describe('text', () => {
     expect(parseInput('title', 'Old\r\nMill').value).toBe('Old Mill');
   });
 
+  test('a no-break space from a web page becomes a plain space', () => {
+    expect(parseInput('series', 'Coastal\u00a0Towns').value).toBe('Coastal Towns');
+  });
+
   test('notes keep their line breaks', () => {
     expect(parseInput('notes', 'One\r\nTwo\rThree').value).toBe('One\nTwo\nThree');
   });
