@@ -57,6 +57,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

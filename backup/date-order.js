@@ -27,8 +27,9 @@ export async function inferDateOrder(table, columnTargets, today, options) {
       if (dayFirst === monthFirst) continue;
       if (monthFirst === null) provenOrders.add('dayFirst');
       else if (dayFirst === null) provenOrders.add('monthFirst');
-      else if (field !== 'year')
+      else if (field !== 'year') {
         ambiguousDate ??= { row: rowIndex + 1, value, dayFirst, monthFirst };
+      }
     }
   });
 

@@ -55,8 +55,9 @@ export async function matchRows({ rows, isAccepted, storedPuzzles, columnTargets
   await forEachInSlices(rows, scaleProgress(options, 0.1, 0.25), (row) => {
     const hasRepeatedId = seenIds.has(row.fields.id);
     const id = hasRepeatedId ? null : row.fields.id;
-    if (isAccepted(row))
+    if (isAccepted(row)) {
       matches.push({ row, id, storedPuzzle: unmatchedPuzzles.get(id), hasRepeatedId });
+    }
     // A rejected row claims its id too, so that a copy of that row cannot overwrite the puzzle.
     if (id) seenIds.add(id);
     unmatchedPuzzles.delete(id);

@@ -129,8 +129,9 @@ function parseIsoTime(text, defaultZone = '') {
  */
 export function parseTimestamp(text, context) {
   const match = STORED_TIMESTAMP.exec(text);
-  if (match)
+  if (match) {
     return isCalendarDate(Number(match[1]), Number(match[2]), Number(match[3])) ? text : null;
+  }
   const date = parseDate(text, context);
   if (date === null) return null;
   // toJSON returns null for an invalid time. The pattern excludes years past 9999.

@@ -125,8 +125,9 @@ function planDeletions(plan, puzzles) {
 
 /** Returns the record to store for a matched draft, or `storedPuzzle` itself if nothing differs. */
 function finishUpdate({ row, storedPuzzle, puzzle }, { choices, now }) {
-  if (puzzle === storedPuzzle || !hasDifference(puzzle, storedPuzzle, CSV_FIELDS))
+  if (puzzle === storedPuzzle || !hasDifference(puzzle, storedPuzzle, CSV_FIELDS)) {
     return storedPuzzle;
+  }
   const keepsRowTimestamp =
     choices.mode === 'replace' ? row.fields.updatedAt : puzzle.updatedAt > storedPuzzle.updatedAt;
   if (keepsRowTimestamp) return puzzle;

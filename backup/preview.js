@@ -40,8 +40,9 @@ async function validateTable(table, { columnTargets, dateOrder }, today, options
 
 function findBlocker(plan, ambiguousDate, { choices, storedPuzzles }) {
   if (plan.totalRows === 0) return { code: 'importNoRows', values: {} };
-  if (ambiguousDate && !choices.dateOrder)
+  if (ambiguousDate && !choices.dateOrder) {
     return { code: 'importDateOrder', values: ambiguousDate };
+  }
   if (plan.rejected.length === plan.totalRows) return { code: 'importNoValidRows', values: {} };
   if (storedPuzzles.length + plan.newCount - plan.removedCount > MAX_CATALOG_NUMBER) {
     return { code: 'importCollectionFull', values: { maxPuzzles: MAX_CATALOG_NUMBER } };

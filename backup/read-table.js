@@ -69,8 +69,9 @@ async function describeColumns({ headerCells, rows }, options) {
 }
 
 function checkColumnCount(columnCount, maxCount) {
-  if (columnCount > maxCount)
+  if (columnCount > maxCount) {
     throw new AppError('importTooManyColumns', { maxColumns: MAX_COLUMNS });
+  }
 }
 
 /**

@@ -23,12 +23,13 @@ export function toFormValues(fields) {
 }
 
 function getImageFields({ imageFile, imageFileUrl }, imageUrl) {
-  if (imageUrl)
+  if (imageUrl) {
     return {
       imageSource: 'url',
       imageUrl,
       imageFile: imageUrl === imageFileUrl ? imageFile : null,
     };
+  }
   return imageFile ? { imageSource: 'gallery', imageUrl: null, imageFile } : NO_IMAGE;
 }
 

@@ -23,8 +23,9 @@ function groupBySeries(entries, locale) {
   const collator = getCollator(locale);
   const groups = groupByName(entries, 'series').sort((a, b) => collator.compare(a.name, b.name));
   const entriesWithoutSeries = entries.filter(({ puzzle }) => puzzle.series === null);
-  if (entriesWithoutSeries.length > 0)
+  if (entriesWithoutSeries.length > 0) {
     groups.push({ key: 'no-series', name: null, entries: entriesWithoutSeries });
+  }
   return groups;
 }
 

@@ -11,8 +11,9 @@ const candidateStacks = new WeakMap();
  * previous candidates, and deleting one scans nothing.
  */
 function findCandidates(entries, word) {
-  if (!candidateStacks.has(entries))
+  if (!candidateStacks.has(entries)) {
     candidateStacks.set(entries, [{ prefix: '', candidates: entries }]);
+  }
   const stack = candidateStacks.get(entries);
   while (!word.startsWith(stack.at(-1).prefix)) stack.pop();
   if (stack.at(-1).prefix !== word) {
@@ -29,8 +30,9 @@ function parseTerm(text) {
 
 function matchesEveryTerm(entry, terms) {
   for (const { text, catalogNumber } of terms) {
-    if (!entry.searchText.includes(text) && entry.puzzle.catalogNumber !== catalogNumber)
+    if (!entry.searchText.includes(text) && entry.puzzle.catalogNumber !== catalogNumber) {
       return false;
+    }
   }
   return true;
 }

@@ -27,10 +27,11 @@ export default function Backup({ route }) {
   }
 
   if (appliedPlan) return <ImportSummary plan={appliedPlan} />;
-  if (source)
+  if (source) {
     return (
       <ImportPreview source={source} onImported={showSummary} onClose={() => setSource(null)} />
     );
+  }
   return (
     <Screen header={<BackHeader title={t('backup.title')} />}>
       <TaskList mainTask={route.params.task} onImportOpened={setSource} />

@@ -9,8 +9,9 @@ const TASKS = ['csv', 'archive', 'import'];
 export default function TaskList({ mainTask, onImportOpened }) {
   function renderCard(task) {
     const buttonVariant = task === mainTask ? 'primary' : 'secondary';
-    if (task === 'import')
+    if (task === 'import') {
       return <ImportCard key={task} buttonVariant={buttonVariant} onOpened={onImportOpened} />;
+    }
     return <ExportCard key={task} kind={task} buttonVariant={buttonVariant} />;
   }
 

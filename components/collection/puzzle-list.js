@@ -42,11 +42,12 @@ export default function PuzzleList({ groups }) {
       const isStickyCopy = target === 'StickyHeader';
       function handleToggle() {
         // Collapsing the group under the pinned header would leave the view far inside a later group.
-        if (isStickyCopy)
+        if (isStickyCopy) {
           listRef.current.scrollToOffset({
             offset: listRef.current.getLayout(index).y,
             animated: false,
           });
+        }
         toggleGroup(group.key);
       }
       return <GroupHeader group={group} isStickyCopy={isStickyCopy} onToggle={handleToggle} />;

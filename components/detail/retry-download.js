@@ -8,10 +8,11 @@ import { useTask } from '../ui/use-task';
 export default function RetryDownload({ puzzle }) {
   const { t, formatError } = useTranslator();
   const task = useTask();
-  if (task.isRunning)
+  if (task.isRunning) {
     return (
       <TaskProgress label={t('image.loading')} fraction={task.progress} onCancel={task.cancel} />
     );
+  }
   return (
     <>
       {task.error && (

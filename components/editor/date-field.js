@@ -23,13 +23,13 @@ export default function DateField({ ref, label, value, error, onChange }) {
       date: toLocalDate(value ?? getToday()),
       onChange: (date) => onChange(toIsoDate(date)),
     };
-    if (openDialog)
+    if (openDialog) {
       openDialog({
         ...pickerProps,
         confirmLabel: t('actions.done'),
         cancelLabel: t('actions.cancel'),
       });
-    else openOverlay(<DateSheet label={label} {...pickerProps} />);
+    } else openOverlay(<DateSheet label={label} {...pickerProps} />);
   }
 
   return (

@@ -8,7 +8,7 @@ import { addPuzzle, editPuzzles } from '../../global/puzzle-edits';
 import ConfirmDialog from '../ui/confirm-dialog';
 import { useTask } from '../ui/use-task';
 
-/** Returns `savePuzzle(onSaved)`, which validates and stores the form, and the `error` of a failed save. */
+/** Returns `savePuzzle(onSaved)`, which validates and stores the form, and its last `error`. */
 export function useSave({ form, baselineValues, editedId }) {
   const { t } = useTranslator();
   const task = useTask('saveFailed');

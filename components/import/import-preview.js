@@ -40,7 +40,7 @@ export default function ImportPreview({ source, onImported, onClose }) {
   }
 
   function renderFooterControls() {
-    if (importTask.isRunning)
+    if (importTask.isRunning) {
       return (
         <TaskProgress
           label={t('backup.import.importing')}
@@ -48,7 +48,8 @@ export default function ImportPreview({ source, onImported, onClose }) {
           onCancel={importTask.cancel}
         />
       );
-    if (!preview.isCurrent)
+    }
+    if (!preview.isCurrent) {
       return (
         <TaskProgress
           label={t('backup.import.checking')}
@@ -56,6 +57,7 @@ export default function ImportPreview({ source, onImported, onClose }) {
           onCancel={onClose}
         />
       );
+    }
     const canConfirm = plan !== null && !plan.blocker;
     return (
       <ConfirmControls

@@ -17,8 +17,9 @@ export function useImportPlan(source, choices) {
     previewImport(source, choices, { signal, onProgress: setProgress }).then(
       (plan) => setResult({ choices, plan, error: null }),
       (error) => {
-        if (!signal.aborted)
+        if (!signal.aborted) {
           setResult({ choices, plan: null, error: toAppError(error, 'unexpected') });
+        }
       },
     );
     return () => controller.abort();

@@ -13,8 +13,9 @@ export function useFullImage(imageFile) {
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   const [failedFile, setFailedFile] = useState(null);
   const isMotionReduced = useReducedMotion();
-  if (imageFile === null || imageFile === failedFile)
+  if (imageFile === null || imageFile === failedFile) {
     return { aspectRatio: DEFAULT_ASPECT_RATIO, imageProps: null };
+  }
 
   const imageProps = {
     uri: getServices().imageStore.getImageUri(imageFile),

@@ -13,8 +13,9 @@ export default function LanguageCard() {
   const title = t('settings.language.title');
 
   function getLabel(option) {
-    if (option === 'system')
+    if (option === 'system') {
       return t('settings.language.system', { name: getLabel(deviceLanguage) });
+    }
     return t('settings.language.ownName', { locale: option });
   }
 

@@ -21,8 +21,9 @@ export default function ZoomableImage({ puzzle, zoomRef, swipeHandlers, onTap })
 
   function handlePanEnd(event) {
     // While zoomed in, a drag only pans: leaving the image would lose the area being worked on.
-    if (zoomRef.current.getState().scale <= MAX_SCALE_FOR_SWIPE)
+    if (zoomRef.current.getState().scale <= MAX_SCALE_FOR_SWIPE) {
       swipeHandlers[getSwipeDirection(event)]?.();
+    }
   }
 
   return (

@@ -21,6 +21,7 @@ self.addEventListener('message', (event) => event.waitUntil(self.clients.claim()
 
 self.addEventListener('fetch', (event) => {
   const { url } = event.request;
-  if (url.startsWith(`${self.location.origin}/device-files/`))
+  if (url.startsWith(`${self.location.origin}/device-files/`)) {
     event.respondWith(createFileResponse(url));
+  }
 });

@@ -19,8 +19,8 @@ const PUZZLES = [
   { title: 'Venice' },
 ];
 
-// Each tour is a list of [state name, action that leads to that state].
-const TOURS = {
+// Each scenario is a list of [state name, action that leads to that state].
+const SCENARIOS = {
   'the collection': (app) => [
     ['sort sheet', () => app.pressButton('Sort')],
     ['list', () => app.pressButton('Close')],
@@ -105,8 +105,8 @@ for (const colorScheme of ['light', 'dark']) {
       await expectAccessible(app.page, 'empty collection');
     });
 
-    for (const [tourName, getSteps] of Object.entries(TOURS)) {
-      test(`every state of ${tourName} is accessible`, async ({ app }) => {
+    for (const [scenarioName, getSteps] of Object.entries(SCENARIOS)) {
+      test(`every state of ${scenarioName} is accessible`, async ({ app }) => {
         await app.open(PUZZLES);
         for (const [stateName, enterState] of getSteps(app)) {
           await enterState();

@@ -14,8 +14,9 @@ const STORED_PUZZLE = {
 test.beforeEach(({ app }) => app.open([STORED_PUZZLE]));
 
 async function expectFields(app, valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await expect(app.getField(label)).toHaveValue(value);
+  }
 }
 
 async function pickDate(app, label, isoDate) {

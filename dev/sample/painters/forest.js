@@ -57,15 +57,17 @@ function drawLayer(scene, { baseY, scale, hazeRatio, clearingRadius }) {
   for (let x = 40; x < surface.width; x += random.getNumber(150, 250) * scale) {
     if (isInClearing(x)) continue;
     const y = hill.getY(x) + 24;
-    if (palette.pine)
+    if (palette.pine) {
       drawPine(
         scene,
         { x: x + 60 * scale, y, scale: 1.4 + scale * random.getNumber(1, 2) },
         applyHaze(palette.pine),
       );
+    }
     drawBirch(scene, { x, y, scale }, applyHaze);
-    if (palette.undergrowth)
+    if (palette.undergrowth) {
       drawFoliage(scene, { x, y, radius: 80 * scale }, palette.undergrowth.map(applyHaze));
+    }
   }
   if (!palette.leaves) return;
   for (let x = 0; x < surface.width + 60; x += 115) {
@@ -115,7 +117,7 @@ function drawForest(scene) {
   drawLayer(scene, { baseY: 860, scale: 1.1, hazeRatio: 0, clearingRadius: 280 });
   for (const { x, y } of scatterPoints(scene, 130)) {
     const size = random.getNumber(3, 7);
-    if (palette.leaves)
+    if (palette.leaves) {
       surface.fillEllipse(
         x,
         y,
@@ -124,7 +126,7 @@ function drawForest(scene) {
         random.pickItem(palette.leaves),
         random.getNumber(0, 180),
       );
-    else surface.fillCircle(x, y, size, '#ffffffdd');
+    } else surface.fillCircle(x, y, size, '#ffffffdd');
   }
   surface.drawGroup({ x: foxX - 20, y: 915, scale: 1.45 }, () => drawFox(surface));
   if (!palette.undergrowth) return;

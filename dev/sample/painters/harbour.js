@@ -71,8 +71,9 @@ function drawHouse({ surface, random, palette }, { x, y, width, height }) {
     }
     for (let top = 24; top < height - 24; top += 38) {
       for (let left = 11; left < width - 30; left += 24) {
-        if (random.getBoolean(0.88))
+        if (random.getBoolean(0.88)) {
           surface.fillPath(`M${left} ${top}a1 1 0 0 1 12 0v16h-12Z`, palette.window);
+        }
       }
     }
   });

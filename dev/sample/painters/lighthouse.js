@@ -55,8 +55,9 @@ function drawTower({ surface, palette }) {
   }
   surface.drawGroup({ clipPath: TOWER_PATH }, () => {
     surface.fillPath(TOWER_PATH, FOAM_COLOR);
-    for (const y of [-290, -160, -30])
+    for (const y of [-290, -160, -30]) {
       surface.strokePath(`M-90 ${y + 14}L90 ${y - 14}`, palette.stripe, 64);
+    }
     surface.fillPath('M16-340H70V10H26Z', addAlpha(IRON_COLOR, 0.22));
   });
   for (const y of [-232, -102]) surface.fillPath(`M-12 ${y}a1 1 0 0 1 18 0v22h-18Z`, IRON_COLOR);
@@ -73,8 +74,9 @@ function drawIsland(scene) {
   const { surface, palette } = scene;
   surface.fillRect(40, -62, 140, 76, FOAM_COLOR);
   surface.fillPath('M40-108H132v-20h16v20H164L192-60H40Z', palette.stripe);
-  for (const x of [88, 136])
+  for (const x of [88, 136]) {
     surface.fillRect(x, -44, 22, 26, palette.isNight ? '#ffc94f' : IRON_COLOR);
+  }
   drawTower(scene);
   surface.fillPath('M-370 260L-300 130L-244 108L-190 14H226L268 96L322 122L390 260Z', palette.rock);
   surface.fillPath(

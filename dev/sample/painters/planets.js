@@ -74,8 +74,9 @@ function drawPlanets(scene) {
     );
   }
   surface.drawGroup(center, () => {
-    for (const radius of [370, 480, 610, 750])
+    for (const radius of [370, 480, 610, 750]) {
       surface.strokePath(toCirclePath(radius), '#ffffff24', 2);
+    }
   });
   const obstacles = [{ ...center, radius: scale * 135 }];
   packCircles(scene, { radii: [115, 75, 48], attemptCount: 7, obstacles }).forEach(

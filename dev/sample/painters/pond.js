@@ -47,8 +47,9 @@ const PALETTES = {
 
 function drawKoi({ surface, random }, { bodyColor, patchColors }) {
   surface.drawGroup({ x: 10, y: 24 }, () => surface.fillPath(BODY_PATH, SHADOW_COLOR));
-  for (const path of FIN_PATHS)
+  for (const path of FIN_PATHS) {
     surface.fillPath(path, addAlpha(mixColors(bodyColor, WHITE, 0.45), 0.85));
+  }
   surface.strokePath(
     'M-178 58L-262 112M-180 62L-218 96M-178 62L-178 142M76-40L30-98M82-44L56-90M64 46L6 96M70 50L36 90',
     addAlpha(patchColors[0], 0.5),
@@ -119,8 +120,9 @@ function drawPond(scene) {
     );
   }
   surface.drawGroup({ ...center, rotation: random.getNumber(-50, -10) }, () => {
-    for (const radius of [40, 80, 135, 210, 300, 410])
+    for (const radius of [40, 80, 135, 210, 300, 410]) {
       surface.strokePath(toCirclePath(radius), '#ffffff26', 3);
+    }
     const transform = { x: 50, y: -distance, scale, rotation };
     surface.drawRadially(count, (index) =>
       surface.drawGroup(transform, () => drawKoi(scene, KOI_COLORS[index % KOI_COLORS.length])),

@@ -102,8 +102,9 @@ export class AppDriver {
   }
 
   async fillFields(valuesByLabel) {
-    for (const [label, value] of Object.entries(valuesByLabel))
+    for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.getField(label).fill(value);
+    }
   }
 
   /** Presses Save and waits for the Detail screen. */

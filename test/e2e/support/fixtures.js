@@ -17,13 +17,15 @@ function createMonitor(appOrigin) {
     context.on('weberror', (error) => problems.push(`Uncaught exception: ${error.error().stack}`));
     context.on('console', (message) => {
       // Chromium itself logs each request that a test makes fail on purpose.
-      if (message.type() === 'error' && !isTestServerUrl(message.location().url))
+      if (message.type() === 'error' && !isTestServerUrl(message.location().url)) {
         problems.push(`Console error: ${message.text()}`);
+      }
     });
     context.on('request', (request) => {
       const url = request.url();
-      if (new URL(url).origin !== appOrigin && !isTestServerUrl(url))
+      if (new URL(url).origin !== appOrigin && !isTestServerUrl(url)) {
         problems.push(`Unexpected request: ${url}`);
+      }
     });
   }
   return { problems, testServerOrigins, watchContext };

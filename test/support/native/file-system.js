@@ -59,8 +59,9 @@ class FileSystemDirectory {
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error(`EEXIST: ${this.uri}`);
     const parentUri = getParentUri(this.uri);
-    if (intermediates)
+    if (intermediates) {
       new FileSystemDirectory(parentUri).create({ idempotent: true, intermediates });
+    }
     disk.assertDirectoryExists(parentUri);
     disk.directories.add(this.uri);
   }

@@ -26,8 +26,9 @@ class SharedObject {
   }
 
   assertNotReleased() {
-    if (!unreleasedObjects.has(this))
+    if (!unreleasedObjects.has(this)) {
       throw new Error(`${this.constructor.name} was used after release()`);
+    }
   }
 
   release() {

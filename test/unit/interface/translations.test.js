@@ -7,8 +7,9 @@ import { createTranslator } from '../../../locales/translator';
 
 /** Returns `messages` with each text replaced by its sorted placeholders, and an empty text by null. */
 function toPlaceholders(messages) {
-  if (typeof messages === 'string')
+  if (typeof messages === 'string') {
     return messages ? [...new Set(messages.match(/%\{\w+\}/g))].sort() : null;
+  }
   return Object.fromEntries(
     Object.entries(messages).map(([key, value]) => [key, toPlaceholders(value)]),
   );
