@@ -129,7 +129,7 @@ describe('the date of the last full backup', () => {
     expect(useSettingsStore.getState()).toMatchObject({ backupSavedAt, backupSharedAt });
   });
 
-  test('stays empty when the folder picker is closed', async () => {
+  test('stays empty when the directory picker is closed', async () => {
     sharing.pickDirectory = async () => null;
 
     expect(await saveExport(await exportArchive())).toBeNull();
