@@ -62,9 +62,12 @@ export function stopDownloads() {
 
 /**
  * Downloads the pending images of the puzzles in `ids`, along with any running or paused ones.
- * Resolves to the number of failures.
+ * Resolves to the number of failures, or to 0 at once if `ids` adds nothing to a running queue.
  */
-export function startDownloads(ids) {
+export async function startDownloads(ids) {
+  const isRunning = requestedIds.size > 0 && !activeRun.controller.signal.aborted;
+  if (isRunning && ids.every((id) => requestedIds.has(id))) return 0;
+
   for (const id of ids) requestedIds.add(id);
   const controller = new AbortController();
   const completion = pauseDownloads().then(() => runPendingDownloads(controller.signal));

@@ -96,11 +96,12 @@ test('50,000 rejected rows scroll to the last', async ({ app }) => {
   }).toPass();
 });
 
-test('pictures download after the import', async ({ app, imageServer }) => {
+test('each picture downloads once after the import', async ({ app, imageServer }) => {
   await app.previewImport(createUrlList(imageServer, '/image', 4));
   await expect(app.getText('4 pictures will download afterwards')).toBeVisible();
   await app.confirmImport();
   await expect(app.getCards().locator('img')).toHaveCount(5);
+  expect(imageServer.requestCount).toBe(4);
 });
 
 test('Collection shows the downloads and can stop them', async ({ app, imageServer }) => {

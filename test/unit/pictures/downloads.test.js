@@ -93,6 +93,17 @@ describe('background downloads', () => {
     expect(getPuzzles()).toMatchObject([{ imageFile: expect.any(String) }]);
   });
 
+  test('are not restarted by a call that adds nothing', async () => {
+    const completion = startDownloads(await startAppWithUrls(['/held']));
+    await server.waitForRequests(1);
+
+    startDownloads([]);
+    server.releaseHeldRequests();
+    await completion;
+
+    expect(getPuzzles()).toMatchObject([{ imageFile: expect.any(String) }]);
+  });
+
   test('run three at a time and start no more after Stop', async () => {
     startDownloads(await startAppWithUrls(Array(10).fill('/held')));
     await server.waitForRequests(3);
