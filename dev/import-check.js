@@ -6,8 +6,9 @@ import { applyPlan } from '../backup/apply-plan';
 import { checkCsvSize } from '../backup/csv-format';
 import { getDefaultChoices, previewTable } from '../backup/preview';
 import { readTable } from '../backup/read-table';
-import { toIsoDate, toLocalDate } from '../catalog/dates';
+import { toLocalDate } from '../catalog/dates';
 import { AppError } from '../catalog/errors';
+import { getToday } from '../global/clock';
 import { formatImportNote, formatRejection } from '../locales/import-messages';
 import { createTranslator } from '../locales/translator';
 import { writeChange } from '../storage/changes';
@@ -19,7 +20,7 @@ const USAGE = 'Usage: npm run -s import-check -- [--replace] FILE...';
 
 const translator = createTranslator({ language: 'en', locale: 'en-US' });
 // A fixed clock and sequential ids make two runs print the same.
-const now = toLocalDate(toIsoDate(new Date()));
+const now = toLocalDate(getToday());
 let idCount = 0;
 
 function createId() {

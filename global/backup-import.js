@@ -9,16 +9,6 @@ import { getServices } from './services';
 
 // `options` is `{ signal, onProgress(fraction) }`. An aborted call throws the AppError `canceled`.
 
-// A cell can be as long as the whole file, which a text view could not lay out.
-const MAX_DISPLAY_LENGTH = 200;
-
-function summarizeColumn({ header, samples }) {
-  return {
-    header: header.slice(0, MAX_DISPLAY_LENGTH),
-    sample: samples[0]?.slice(0, MAX_DISPLAY_LENGTH) ?? null,
-  };
-}
-
 /**
  * Opens `document` (see device.pickDocument) and returns the source of an import:
  * `{ fileName, kind, columns, skippedLineCount, defaultChoices }`. `columns` holds one
@@ -31,7 +21,7 @@ export async function openImportFile(document, options) {
   return {
     fileName: document.name,
     kind: archive ? 'archive' : 'csv',
-    columns: table.columns.map(summarizeColumn),
+    columns: table.columns.map(({ header, samples }) => ({ header, sample: samples[0] ?? null })),
     skippedLineCount: table.skippedLineCount,
     defaultChoices: getDefaultChoices(table, new Date()),
     content,

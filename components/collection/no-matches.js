@@ -13,9 +13,8 @@ export default function NoMatches() {
   const navigation = useNavigation();
   const entries = useEntries();
   const title = useBrowsingStore((state) => state.query.trim());
-  const hasFilters = useBrowsingStore((state) => Object.values(state.filters).some(Boolean));
   // A forgotten filter must not make a collector in a shop believe that they do not own a puzzle.
-  const hiddenCount = hasFilters && title !== '' ? searchEntries(entries, title).length : 0;
+  const hiddenCount = title === '' ? 0 : searchEntries(entries, title).length;
   const isSelecting = useIsSelecting();
   const canAddTitle = !isSelecting && hiddenCount === 0 && title !== '' && !title.startsWith('#');
 
